@@ -96,3 +96,7 @@ export function rotateCorners(corners: Corners, quarterTurns: number): Corners {
   }
   return shiftCorners(rotated, quarterTurns);
 }
+
+export function toPixelCoordinates(corners: Corners, { width, height }: Size): Quadrilateral {
+  return mapCorners(corners, ({ x, y }) => ({ x: x * width, y: y * height }));
+}

@@ -1,0 +1,76 @@
+import { type Corners, getDistance, mapCorners, type Size, toPixelCoordinates } from './geometry';
+import { getUnitSquareHomography, type Homography } from './homography';
+
+/** The main camera of most phones, as a 35 mm equivalent. Multiply it by the zoom factor. */
+export const DEFAULT_FOCAL_LENGTH_MM = 26;
+
+const FULL_FRAME_DIAGONAL_MM = 43.27;
+/** Standard deviation of ln(actual focal length / assumed focal length). */
+const LOG_FOCAL_LENGTH_DEVIATION = 0.25;
+const MAX_LOG_FOCAL_LENGTH_RATIO = 1;
+const LOG_FOCAL_LENGTH_STEP = 0.01;
+/** Standard deviation of the cosine between the paper's axes, from corner error and uneven cuts. */
+const AXIS_COSINE_DEVIATION = 0.012;
+
+/** Back-projects the paper's two axes into camera space (Zhang and He's whiteboard method). */
+function measurePaperAxes([a, b, , d, e, , g, h]: Homography, focalLengthPx: number) {
+  const width = Math.hypot(a, d, g * focalLengthPx);
+  const height = Math.hypot(b, e, h * focalLengthPx);
+  const cosine = (a * b + d * e + g * h * focalLengthPx ** 2) / (width * height);
+  return { aspectRatio: width / height, cosine };
+}
+
+/**
+ * Returns the paper's physical width divided by its height.
+ *
+ * The right angle between the paper's axes determines the focal length only when the camera is
+ * tilted about both of them, so that constraint is weighed against `focalLengthMm` as a prior.
+ */
+export function estimateAspectRatio(
+  corners: Corners,
+  photoSize: Size,
+  focalLengthMm: number = DEFAULT_FOCAL_LENGTH_MM,
+): number {
+  const centeredCorners = mapCorners(corners, ({ x, y }) => ({ x: x - 0.5, y: y - 0.5 }));
+  const homography = getUnitSquareHomography(toPixelCoordinates(centeredCorners, photoSize));
+  const priorFocalLengthPx =
+    (focalLengthMm / FULL_FRAME_DIAGONAL_MM) * Math.hypot(photoSize.width, photoSize.height);
+
+  let best = { cost: Infinity, aspectRatio: 1 };
+  for (
+    let logRatio = -MAX_LOG_FOCAL_LENGTH_RATIO;
+    logRatio <= MAX_LOG_FOCAL_LENGTH_RATIO;
+    logRatio += LOG_FOCAL_LENGTH_STEP
+  ) {
+    const axes = measurePaperAxes(homography, priorFocalLengthPx * Math.exp(logRatio));
+    const cost =
+      (axes.cosine / AXIS_COSINE_DEVIATION) ** 2 + (logRatio / LOG_FOCAL_LENGTH_DEVIATION) ** 2;
+    if (cost < best.cost) best = { cost, aspectRatio: axes.aspectRatio };
+  }
+  return best.aspectRatio;
+}
+
+/**
+ * Returns the size in pixels of the flattened image: the paper's true aspect ratio, at the
+ * resolution of its best-resolved side, and never longer than the diagonal of the photo.
+ */
+export function getFlattenedSize(
+  corners: Corners,
+  photoSize: Size,
+  focalLengthMm: number = DEFAULT_FOCAL_LENGTH_MM,
+): Size {
+  const [topLeft, topRight, bottomRight, bottomLeft] = toPixelCoordinates(corners, photoSize);
+  const aspectRatio = estimateAspectRatio(corners, photoSize, focalLengthMm);
+  const resolvedHeight = Math.max(
+    getDistance(topLeft, bottomLeft),
+    getDistance(topRight, bottomRight),
+    getDistance(topLeft, topRight) / aspectRatio,
+    getDistance(bottomLeft, bottomRight) / aspectRatio,
+  );
+  const maxHeight = Math.hypot(photoSize.width, photoSize.height) / Math.max(1, aspectRatio);
+  const height = Math.min(resolvedHeight, maxHeight);
+  return {
+    width: Math.max(1, Math.round(height * aspectRatio)),
+    height: Math.max(1, Math.round(height)),
+  };
+}
