@@ -1,0 +1,1 @@
+"""Reshipa API server."""
