@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const read = defineMessages({ ja: {}, en: {} });
