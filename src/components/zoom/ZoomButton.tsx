@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import type { Point } from '@/features/crop/domain/geometry';
+import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+import { FIXED_COLORS } from '@/infrastructure/theme/colors';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/infrastructure/theme/tokens';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import type { ImageZoom } from './useImageZoom';
+import { FIT_ZOOM, getEnlargedWidth, getScrollableAxes } from './zoomGeometry';
+
+const TOP_CENTER: Point = { x: 0.5, y: 0 };
+
+interface ZoomButtonProps {
+  imageZoom: ImageZoom;
+  /** The 0–1 image coordinates to zoom in on. */
+  target?: Point;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The one-handed alternative to a pinch, in the bottom right corner of its parent. */
+export function ZoomButton({ imageZoom, target = TOP_CENTER, style }: ZoomButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { settledFrame, viewport, zoomTo } = imageZoom;
+  const scrollableAxes = getScrollableAxes(settledFrame, viewport);
+  const isZoomed = scrollableAxes.x || scrollableAxes.y;
+
+  function toggleZoom(): void {
+    const imageWidth = getEnlargedWidth(viewport);
+    zoomTo(isZoomed ? FIT_ZOOM : { imageWidth, centerX: target.x, centerY: target.y });
+  }
+
+  return (
+    <Touchable onPress={toggleZoom} style={[styles.button, style]}>
+      <Icon name={isZoomed ? 'zoom-out' : 'zoom-in'} color={FIXED_COLORS.onImage} />
+      <AppText
+        variant="caption"
+        weight="semibold"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
+        {t(isZoomed ? 'read.image.zoomOut' : 'read.image.zoomIn')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: SPACING.sm,
+    minWidth: 52,
+    alignItems: 'center',
+    padding: SPACING.xs,
+    borderRadius: RADIUS.input,
+    backgroundColor: FIXED_COLORS.buttonOnImage,
+  },
+  label: { color: FIXED_COLORS.onImage },
+});
