@@ -1,0 +1,66 @@
+"""The geometry of a piece of text."""
+
+import math
+from dataclasses import dataclass, replace
+
+# Left, top, right and bottom in image pixels.
+Bounds = tuple[float, float, float, float]
+
+
+@dataclass(frozen=True)
+class Box:
+    """A rotated rectangle in image pixels.
+
+    `angle` is the reading direction in radians, clockwise from the x axis. `width` is measured
+    along it.
+    """
+
+    center_x: float
+    center_y: float
+    width: float
+    height: float
+    angle: float = 0.0
+
+    @property
+    def aspect_ratio(self) -> float:
+        return self.width / self.height
+
+    @property
+    def corners(self) -> list[tuple[float, float]]:
+        """Top left, top right, bottom right and bottom left, as the text is read."""
+        return [
+            self.get_point(along * self.width / 2, across * self.height / 2)
+            for along, across in ((-1, -1), (1, -1), (1, 1), (-1, 1))
+        ]
+
+    def get_point(self, along: float, across: float) -> tuple[float, float]:
+        """Convert an offset from the centre, along and across the text, to image pixels."""
+        cosine, sine = math.cos(self.angle), math.sin(self.angle)
+        return (
+            self.center_x + along * cosine - across * sine,
+            self.center_y + along * sine + across * cosine,
+        )
+
+    def get_offset(self, x: float, y: float) -> tuple[float, float]:
+        """Invert `get_point`."""
+        return project_point(x - self.center_x, y - self.center_y, self.angle)
+
+    def rotate_direction(self, quarter_turns: int) -> "Box":
+        """Return the same rectangle with its reading direction turned clockwise."""
+        box = replace(self, angle=self.angle + quarter_turns * math.pi / 2)
+        return replace(box, width=self.height, height=self.width) if quarter_turns % 2 else box
+
+
+def project_point(x: float, y: float, angle: float) -> tuple[float, float]:
+    """Return the coordinates of (`x`, `y`) along and across the direction `angle`."""
+    cosine, sine = math.cos(angle), math.sin(angle)
+    return x * cosine + y * sine, y * cosine - x * sine
+
+
+def merge_boxes(boxes: list[Box]) -> Box:
+    """Return the box that encloses `boxes`, in the direction of the widest."""
+    widest = max(boxes, key=lambda box: box.width)
+    offsets = [widest.get_offset(x, y) for box in boxes for x, y in box.corners]
+    along, across = zip(*offsets, strict=True)
+    x, y = widest.get_point((min(along) + max(along)) / 2, (min(across) + max(across)) / 2)
+    return Box(x, y, max(along) - min(along), max(across) - min(across), widest.angle)

@@ -1,0 +1,1 @@
+"""OCR lines in, scored candidates out. Nothing in this package sees pixels."""

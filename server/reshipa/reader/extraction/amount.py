@@ -1,0 +1,126 @@
+"""The total paid, chosen by its label and checked against the receipt's own arithmetic."""
+
+from itertools import combinations
+
+from reshipa.reader.extraction.candidates import (
+    Candidate,
+    Evidence,
+    rank_candidates,
+    sum_weights,
+    weigh_recognition,
+)
+from reshipa.reader.extraction.figure_roles import Role
+from reshipa.reader.extraction.figures import Figure, find_figures
+from reshipa.reader.lines import Line, get_median_height
+
+_ROLE_LOG_ODDS = {
+    Role.GRAND_TOTAL: 2.0,
+    Role.TOTAL: 1.2,
+    Role.TOTAL_FRAGMENT: 0.0,
+    Role.CHARGE: -1.0,
+    Role.PAYMENT: -1.5,
+    Role.UNKNOWN: -4.0,
+    Role.SUBTOTAL: -4.0,
+}
+_TOTAL_ROLES = (Role.GRAND_TOTAL, Role.TOTAL, Role.TOTAL_FRAGMENT)
+_REPEAT_ROLES = (*_ROLE_LOG_ODDS, Role.TAX_BASE, Role.TENDERED)
+_TAX_RATES_PERCENT = (8, 10)
+
+
+def extract_amount(lines: list[Line]) -> list[Candidate]:
+    """Return the candidates for the total, best first."""
+    figures = find_figures(lines)
+    median_height = get_median_height(lines)
+    return rank_candidates(
+        Evidence(
+            str(figure.value),
+            figure.segments,
+            _weigh_appearance(figure, median_height) + _weigh_cross_checks(figure.value, figures),
+        )
+        for figure in figures
+        if _can_be_total(figure, figures)
+    )
+
+
+def _can_be_total(figure: Figure, figures: list[Figure]) -> bool:
+    if figure.value == 0:
+        return False
+    if figure.role is Role.SUBTOTAL or (
+        figure.role is Role.UNKNOWN and not figure.has_currency_mark
+    ):
+        # Stands in for an unreadable total line only when the change proves them equal.
+        return figure.value in _list_cash_payments(figures)
+    return figure.role in _ROLE_LOG_ODDS
+
+
+def _weigh_appearance(figure: Figure, median_height: float) -> float:
+    return (
+        _ROLE_LOG_ODDS[figure.role]
+        + weigh_recognition(figure.segments)
+        + sum_weights(
+            (figure.has_currency_mark, 0.5),
+            (figure.has_terminator, 2.5),
+            (figure.segments[-1].box.height > 1.3 * median_height, 1.2),
+            (figure.value < 10, -2.0),
+        )
+    )
+
+
+def _weigh_cross_checks(value: int, figures: list[Figure]) -> float:
+    occurrence_count = _list_values(figures, *_REPEAT_ROLES).count(value)
+    cash_payments = _list_cash_payments(figures)
+    subtotals = _list_values(figures, Role.SUBTOTAL, Role.TAX_BASE)
+    discounts = _list_values(figures, Role.DISCOUNT)
+    totals = _list_values(figures, *_TOTAL_ROLES)
+    prices = {f.value for f in figures if f.has_currency_mark and f.role in _ROLE_LOG_ODDS}
+    return sum_weights(
+        (occurrence_count >= 2, 1.5),
+        (occurrence_count >= 3, 0.7),
+        (prices == {value}, 2.0),
+        (value in cash_payments, 2.5),
+        (_is_sum_of_parts(value, figures), 2.0),
+        (_includes_printed_tax(value, figures), 1.5),
+        (cash_payments and value not in cash_payments, -1.5),
+        # A lost leading digit (2,967 read as 967), or one part of a split payment.
+        (value + sum(discounts) < max(subtotals, default=0), -3.0),
+        # An extra digit, usually a misread ¥.
+        (subtotals and occurrence_count == 1 and value > 2 * sum(subtotals), -2.5),
+        (any(value - discount in totals for discount in discounts if discount), -3.0),
+    )
+
+
+def _list_values(figures: list[Figure], *roles: Role) -> list[int]:
+    return [figure.value for figure in figures if figure.role in roles]
+
+
+def _list_cash_payments(figures: list[Figure]) -> set[int]:
+    """Return each possible result of tendered minus change."""
+    tendered = _list_values(figures, Role.TENDERED) or _list_values(figures, Role.PAYMENT)
+    changes = _list_values(figures, Role.CHANGE)
+    return {amount - change for amount in tendered for change in changes if 0 < change < amount}
+
+
+def _list_pair_sums(values: list[int]) -> set[int]:
+    return {first + second for first, second in combinations(values, 2) if first and second}
+
+
+def _is_sum_of_parts(value: int, figures: list[Figure]) -> bool:
+    """Check subtotal plus tax, where each can be split over two rates, and split payments."""
+    subtotals = _list_values(figures, Role.SUBTOTAL, Role.TAX_BASE)
+    taxes = _list_values(figures, Role.TAX)
+    subtotal_sums = _list_pair_sums(list(set(subtotals)))
+    payment_sums = _list_pair_sums(list(set(_list_values(figures, Role.PAYMENT, Role.CHARGE))))
+    return value in subtotal_sums | payment_sums or any(
+        value - tax in subtotals or value - tax in subtotal_sums
+        for tax in {*taxes, *_list_pair_sums(taxes)}
+        if tax
+    )
+
+
+def _includes_printed_tax(value: int, figures: list[Figure]) -> bool:
+    return any(
+        abs(value * rate / (100 + rate) - tax) < 1
+        for tax in _list_values(figures, Role.TAX)
+        for rate in _TAX_RATES_PERCENT
+        if tax
+    )

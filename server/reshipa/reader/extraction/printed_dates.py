@@ -1,0 +1,70 @@
+"""The dates printed on one line."""
+
+import re
+from dataclasses import dataclass
+from datetime import date
+
+from reshipa.reader.extraction.candidates import sum_weights, weigh_recognition
+from reshipa.reader.lines import Line, Segment, remove_whitespace
+from reshipa.reader.parsers import parse_receipt_date
+
+_WEEKDAYS = "月火水木金土日"
+_NUMBER = (
+    r"(?:[0-9]\ ?[0-9](?=\s*[年月日])|[0-9]{1,2}|[〇一二三四五六七八九十]{1,3}(?=\s*[年月日]))"
+)
+# OCR drops the space before a time: 2024-01-2012:32.
+_DAY = rf"(?P<day>{_NUMBER})(?=[0-9]{{2}}:[0-9]{{2}}|[^0-9:]|$)(?:\s*日)?"
+_WEEKDAY = rf"(?:\s*\(\s*(?P<weekday>[{_WEEKDAYS}]))?"
+_ERA_YEAR = rf"(?:令\s*和|平\s*成|(?<![A-Za-z])[RH]\.?)\s*(?:{_NUMBER}|元)"
+_DATE_PATTERNS = [
+    re.compile(pattern + _WEEKDAY)
+    for pattern in (
+        # After an unmistakable year, any one misread character can stand for 年 or 月.
+        rf"(?P<year>2\ ?0\ ?[0-9]\ ?[0-9]|{_ERA_YEAR})\s*[^0-9][\s-]*"
+        rf"(?P<month>{_NUMBER})\s*[^0-9:][\s-]*{_DAY}",
+        rf"(?<![0-9])(?P<year>{_NUMBER})\s*年[\s-]*(?P<month>{_NUMBER})\s*月[\s-]*{_DAY}",
+        r"(?<![0-9A-Za-z./-])(?P<year>[0-9]{1,2})(?P<separator>[./-])[ -]?(?P<month>[0-9]{1,2})"
+        rf"(?P=separator)[ -]?{_DAY}(?![./-][0-9])",
+        r"(?<![0-9])(?P<month>[0-9]{1,2})/(?P<day>[0-9]{1,2})/(?P<year>20[0-9]{2})",
+        rf"(?P<year>)(?<![0-9])(?P<month>{_NUMBER})\s*(?:月|/(?=.*[0-9]:[0-9]))[\s-]*{_DAY}",
+    )
+]
+_MISREAD_DIGIT = re.compile(r"(?<=[0-9年月/])[OoIl|](?=[0-9年月日/])")
+_DIGIT_REPAIRS = {"O": "0", "o": "0", "I": "1", "l": "1", "|": "1"}
+
+
+@dataclass(frozen=True)
+class PrintedDate:
+    value: date
+    segments: tuple[Segment, ...]
+    span: tuple[int, int]
+    # The log-odds that the text is a date and was read correctly, whatever the date is for.
+    log_odds: float
+
+
+def find_printed_dates(line: Line, today: date) -> list[PrintedDate]:
+    text = _MISREAD_DIGIT.sub(lambda match: _DIGIT_REPAIRS[match[0]], line.text)
+    dates = []
+    for pattern in _DATE_PATTERNS:
+        for match in pattern.finditer(text):
+            parts = filter(None, match.group("year", "month", "day"))
+            if value := parse_receipt_date(remove_whitespace("/".join(parts)), today):
+                segments = line.get_segments(*match.span())
+                log_odds = _weigh_form(match, value) + weigh_recognition(segments)
+                dates.append(PrintedDate(value, segments, match.span(), log_odds))
+        # Blank out the matches, so that a looser pattern cannot match a part of them again.
+        text = pattern.sub(lambda match: "_" * len(match[0]), text)
+    return dates
+
+
+def _weigh_form(match: re.Match[str], value: date) -> float:
+    is_weekday_correct = match["weekday"] == _WEEKDAYS[value.weekday()]
+    has_short_year = match["year"].isdigit() and len(match["year"]) <= 2
+    return 1.5 + sum_weights(
+        (is_weekday_correct, 2.5),
+        (match["weekday"] and not is_weekday_correct, -3.0),
+        (not match["year"], -3.5),
+        (has_short_year and "年" not in match[0], -1.0),
+        # The block number of an address: 6-1-4.
+        (re.fullmatch(r"[0-9-]{5,7}", match[0]), -4.0),
+    )

@@ -1,0 +1,1 @@
+"""Pixels to text: detection, orientation, layout and recognition."""
