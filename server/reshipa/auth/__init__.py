@@ -1,0 +1,1 @@
+"""Sign-in through the expense service, and sessions."""

@@ -1,0 +1,1 @@
+"""Routes that the expense service calls to import receipts."""

@@ -1,0 +1,1 @@
+"""Receipts, their images, and the changes feed."""

@@ -1,0 +1,1 @@
+"""Support requests and feedback, which are stored and then mailed."""
