@@ -10,8 +10,10 @@ from reshipa.api import register_routes
 
 
 def render_openapi_document() -> str:
-    api = register_routes(Flask("reshipa"))
-    return json.dumps(api.spec.to_dict(), indent=2, ensure_ascii=False) + "\n"
+    document = register_routes(Flask("reshipa")).spec.to_dict()
+    # flask-smorest always adds this schema, which no route uses.
+    del document["components"]["schemas"]["PaginationMetadata"]
+    return json.dumps(document, indent=2, ensure_ascii=False) + "\n"
 
 
 def main() -> None:

@@ -80,7 +80,12 @@ class ReceiptValuesSchema(ApiSchema):
         required=True, strict=True, validate=create_range_validator(MIN_AMOUNT_YEN, MAX_AMOUNT_YEN)
     )
     receipt_date = fields.Date(required=True)
-    payee = fields.String(required=True, validate=validate_storable_text, post_load=load_payee)
+    payee = fields.String(
+        required=True,
+        validate=validate_storable_text,
+        post_load=load_payee,
+        metadata={"minLength": 1, "maxLength": MAX_PAYEE_LENGTH},
+    )
     corners = fields.List(
         fields.Nested(CornerSchema), required=True, validate=validate_corner_count
     )
