@@ -1,0 +1,1 @@
+"""Development entry point and stand-ins. `reshipa` never imports this package."""

@@ -1,0 +1,46 @@
+"""Run the API with the stand-in expense service, for development and end-to-end tests.
+
+Environment variables, all optional:
+  DATABASE_URL          created and migrated at start (postgresql+psycopg:///reshipa_dev)
+  REDIS_URL             also starts a Celery worker; without it, jobs run in-process
+  DEV_BIND_ADDRESS      this computer's LAN address, to serve a phone as well as loopback
+  API_PORT              (8000)
+  EXPENSE_SERVICE_PORT  (8001)
+  PREVIEW_PORT          the browser preview that CORS and sign-in accept (8082)
+"""
+
+import argparse
+import os
+import signal
+import sys
+import threading
+
+from dev.servers import run_dev_servers
+from dev.settings import load_settings
+from reshipa.config import ConfigError
+from reshipa.reader.ocr_reader import OcrReader
+
+
+def main() -> None:
+    argparse.ArgumentParser(
+        "python -m dev", description=__doc__, formatter_class=argparse.RawDescriptionHelpFormatter
+    ).parse_args()
+    # Authlib refuses plain HTTP on any address but loopback.
+    os.environ["AUTHLIB_INSECURE_TRANSPORT"] = "1"
+
+    stop_event = threading.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: stop_event.set())
+
+    try:
+        settings = load_settings(os.environ)
+        with run_dev_servers(settings, OcrReader()):
+            print(f"API:             {settings.api_url}")
+            print(f"Expense service: {settings.expense_service_url}", flush=True)
+            stop_event.wait()
+    except ConfigError as error:
+        sys.exit(str(error))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,35 @@
+"""Creation and removal of PostgreSQL databases."""
+
+import psycopg
+from psycopg import sql
+
+from reshipa.config import ConfigError, parse_database_url
+from reshipa.migrate import migrate_database
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database if it is missing, then migrate it."""
+    url = parse_database_url(database_url)
+    try:
+        with connect_to_server(database_url) as connection:
+            query = "SELECT 1 FROM pg_database WHERE datname = %s"
+            if connection.execute(query, [url.database]).fetchone() is None:
+                name = sql.Identifier(str(url.database))
+                connection.execute(sql.SQL("CREATE DATABASE {}").format(name))
+    except psycopg.Error as error:
+        reason = str(error).splitlines()[0]
+        raise ConfigError(f"DATABASE_URL: cannot open or create {url}: {reason}") from None
+    migrate_database(database_url)
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(str(parse_database_url(database_url).database))
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def connect_to_server(database_url: str) -> psycopg.Connection:
+    """Connect to the maintenance database of the server that `database_url` names."""
+    url = parse_database_url(database_url).set(drivername="postgresql", database="postgres")
+    connection_string = url.render_as_string(hide_password=False)
+    return psycopg.connect(connection_string, autocommit=True, connect_timeout=5)
