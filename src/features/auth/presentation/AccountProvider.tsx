@@ -1,0 +1,102 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+import { deleteOrphanedImages } from '@/features/receipts/data/imageStorage';
+import { createReceiptCommands } from '@/features/receipts/data/receiptCommands';
+import { updateReceiptQueries } from '@/features/receipts/presentation/hooks/receiptQueryCache';
+import { startLiveUpdates } from '@/features/sync/data/liveUpdates';
+import { createSyncContext } from '@/features/sync/data/syncContext';
+import { startUploadQueue } from '@/features/sync/data/uploadQueue';
+import type { Database } from '@/infrastructure/database/Database';
+import { useAppServices } from '@/infrastructure/device/AppServices';
+import type { AppServices } from '@/infrastructure/device/AppServices';
+
+import { AccountContext } from './hooks/useAccount';
+import type { AccountServices } from './hooks/useAccount';
+import { expireSession, signOut } from '../data/sessionStore';
+import type { Session } from '../domain/session';
+
+/** Keeps the directory listing away from the launch and the first photo. */
+const ORPHAN_SWEEP_DELAY_MS = 30_000;
+
+interface AccountProviderProps {
+  database: Database;
+  session: Session;
+  children: ReactNode;
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Queries read SQLite, so they run offline and stay fresh until the store reports a change.
+      // With `gcTime` 0, a screen that opens never starts from an outdated result.
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+function createAccountServices(
+  database: Database,
+  { account, token }: Session,
+  { imageFiles, tokenStore }: AppServices,
+): AccountServices {
+  const storage = { database, tokenStore };
+  const sync = createSyncContext({
+    database,
+    imageFiles,
+    accountId: account.id,
+    token,
+    onUnauthorized: () => expireSession(storage, token),
+  });
+  const commands = createReceiptCommands(sync);
+  return {
+    account,
+    sync,
+    commands,
+    async signOut({ discardUnsent }) {
+      if (discardUnsent) {
+        await commands.discardUnsent();
+      }
+      await signOut(storage, token);
+    },
+  };
+}
+
+function SessionScope({ database, session, children }: AccountProviderProps): ReactElement {
+  const appServices = useAppServices();
+  const { backgroundTask, imageFiles } = appServices;
+  const [queryClient] = useState(createQueryClient);
+  const [services] = useState(() => createAccountServices(database, session, appServices));
+  const { sync } = services;
+
+  useEffect(
+    () => sync.store.subscribe((changes) => updateReceiptQueries(queryClient, changes)),
+    [sync, queryClient],
+  );
+  useEffect(() => startUploadQueue(sync), [sync]);
+  useEffect(() => startLiveUpdates(sync, session.token), [sync, session.token]);
+  useEffect(() => {
+    backgroundTask.registerTask().catch(console.warn);
+  }, [backgroundTask]);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => deleteOrphanedImages(database, imageFiles).catch(console.warn),
+      ORPHAN_SWEEP_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [database, imageFiles]);
+
+  return (
+    <AccountContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+/** Gives its children one account's data, and runs that account's queue and socket. */
+export function AccountProvider(props: AccountProviderProps): ReactElement {
+  // The key drops every cache and all screen state when the session changes.
+  return <SessionScope key={props.session.token} {...props} />;
+}

@@ -1,0 +1,141 @@
+import type { Database } from '@/infrastructure/database/Database';
+
+import { createFilterClauses, joinClauses } from './filterClause';
+import { parseReceiptRow, parseSummaryRow, SUMMARY_COLUMNS } from './receiptRow';
+import type { ReceiptRow, SummaryRow } from './receiptRow';
+import { groupByFiscalYear } from '../domain/period';
+import type { FiscalYearTotals, MonthTotals } from '../domain/period';
+import type { DraftValues, Receipt, ReceiptSummary } from '../domain/receipt';
+import type { ReceiptFilter, ReceiptTotals } from '../domain/receiptFilter';
+import type { ReceiptStatus } from '../domain/receiptStatus';
+import { normalizeSearchText } from '../domain/searchText';
+
+export const PAGE_SIZE = 50;
+const MAX_PAYEE_SUGGESTIONS = 5;
+
+export type PageCursor = Pick<ReceiptSummary, 'createdAt' | 'id'>;
+export type DuplicateCriteria = { id: string } & Pick<DraftValues, 'amountYen' | 'receiptDate'>;
+export type QueueEntry = Pick<Receipt, 'id' | 'nextAttemptAtMs'>;
+
+/** Every read of one account's receipts. */
+export class ReceiptQueries {
+  private readonly database: Database;
+  private readonly accountId: string;
+
+  constructor(database: Database, accountId: string) {
+    this.database = database;
+    this.accountId = accountId;
+  }
+
+  async findReceipt(id: string): Promise<Receipt | null> {
+    const row = await this.database.getFirst<ReceiptRow>(
+      'SELECT * FROM receipts WHERE account_id = ? AND id = ?',
+      [this.accountId, id],
+    );
+    return row && parseReceiptRow(row);
+  }
+
+  /** Newest first. `cursor` is the last receipt of the previous page. */
+  async listPage(filter: ReceiptFilter, cursor: PageCursor | null): Promise<ReceiptSummary[]> {
+    const clauses = createFilterClauses(this.accountId, filter);
+    if (cursor) {
+      clauses.push({ sql: '(created_at, id) < (?, ?)', params: [cursor.createdAt, cursor.id] });
+    }
+    const { sql, params } = joinClauses(clauses);
+    const rows = await this.database.getAll<SummaryRow>(
+      `SELECT ${SUMMARY_COLUMNS} FROM receipts WHERE ${sql}
+       ORDER BY created_at DESC, id DESC LIMIT ${PAGE_SIZE}`,
+      params,
+    );
+    return rows.map(parseSummaryRow);
+  }
+
+  async getTotals(filter: ReceiptFilter): Promise<ReceiptTotals> {
+    const { sql, params } = joinClauses(createFilterClauses(this.accountId, filter));
+    const [totals] = await this.database.getAll<ReceiptTotals>(
+      `SELECT count(*) AS count, coalesce(sum(amount_yen), 0) AS totalYen
+       FROM receipts WHERE ${sql}`,
+      params,
+    );
+    return totals;
+  }
+
+  /** The fiscal years and months that have a match, newest first. Ignores `filter.period`. */
+  async listPeriods(filter: ReceiptFilter): Promise<FiscalYearTotals[]> {
+    const clauses = createFilterClauses(this.accountId, { ...filter, period: null });
+    const { sql, params } = joinClauses(clauses);
+    const months = await this.database.getAll<MonthTotals>(
+      `SELECT substr(receipt_date, 1, 7) AS month, count(*) AS count,
+         coalesce(sum(amount_yen), 0) AS totalYen
+       FROM receipts WHERE ${sql} AND receipt_date IS NOT NULL
+       GROUP BY month ORDER BY month DESC`,
+      params,
+    );
+    return groupByFiscalYear(months);
+  }
+
+  async countByStatus(statuses: ReceiptStatus[]): Promise<number> {
+    const [{ count }] = await this.database.getAll<{ count: number }>(
+      `SELECT count(*) AS count FROM receipts
+       WHERE account_id = ? AND status IN (SELECT value FROM json_each(?))`,
+      [this.accountId, JSON.stringify(statuses)],
+    );
+    return count;
+  }
+
+  /** Other receipts with the same date and amount; none while either value is `null`. */
+  async listDuplicates(criteria: DuplicateCriteria): Promise<ReceiptSummary[]> {
+    const rows = await this.database.getAll<SummaryRow>(
+      `SELECT ${SUMMARY_COLUMNS} FROM receipts INDEXED BY receipts_by_date
+       WHERE account_id = ? AND receipt_date = ? AND amount_yen = ? AND id != ?
+       ORDER BY created_at DESC`,
+      [this.accountId, criteria.receiptDate, criteria.amountYen, criteria.id],
+    );
+    return rows.map(parseSummaryRow);
+  }
+
+  /** Confirmed payees that contain `text`, most recently used first. */
+  async listPayees(text: string): Promise<string[]> {
+    const rows = await this.database.getAll<{ payee: string }>(
+      `SELECT DISTINCT payee FROM receipts
+       WHERE account_id = ? AND status != 'draft' AND instr(search_text, ?) > 0 AND payee != ?
+       ORDER BY created_at DESC LIMIT ${MAX_PAYEE_SUGGESTIONS}`,
+      [this.accountId, normalizeSearchText(text), text.trim()],
+    );
+    return rows.map(({ payee }) => payee);
+  }
+
+  async findRememberedPayee(registrationNumber: string): Promise<string | null> {
+    const row = await this.database.getFirst<{ payee: string }>(
+      'SELECT payee FROM remembered_payees WHERE account_id = ? AND registration_number = ?',
+      [this.accountId, registrationNumber],
+    );
+    return row?.payee ?? null;
+  }
+
+  /** Receipts without a backoff come first, in the order in which they were queued. */
+  listQueue(): Promise<QueueEntry[]> {
+    return this.database.getAll<QueueEntry>(
+      `SELECT id, next_attempt_at_ms AS nextAttemptAtMs FROM receipts
+       WHERE account_id = ? AND status = 'queued' ORDER BY next_attempt_at_ms, updated_at, rowid`,
+      [this.accountId],
+    );
+  }
+
+  async listNewestSentIds(limit: number): Promise<string[]> {
+    const rows = await this.database.getAll<{ id: string }>(
+      `SELECT id FROM receipts WHERE account_id = ? AND status = 'sent'
+       ORDER BY created_at DESC LIMIT ?`,
+      [this.accountId, limit],
+    );
+    return rows.map(({ id }) => id);
+  }
+
+  async findChangeCursor(): Promise<string | null> {
+    const row = await this.database.getFirst<{ cursor: string }>(
+      'SELECT cursor FROM change_cursors WHERE account_id = ?',
+      [this.accountId],
+    );
+    return row?.cursor ?? null;
+  }
+}

@@ -1,0 +1,57 @@
+import type { Receipt, RemoteReceipt } from '@/features/receipts/domain/receipt';
+import { getNextStatus } from '@/features/receipts/domain/receiptStatus';
+
+import type { ErrorCode } from './appError';
+import { mergeRemoteReceipt } from './mergeRemote';
+
+export const RETRY_DELAYS_MS = [2_000, 8_000, 30_000];
+export const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
+
+/** These end an attempt without using up a retry. */
+const INTERRUPTION_CODES: ErrorCode[] = ['offline', 'cancelled', 'unauthorized'];
+
+export function markSending(receipt: Receipt): Receipt {
+  return { ...receipt, status: getNextStatus(receipt.status, 'send') };
+}
+
+export function markRequeued(receipt: Receipt): Receipt {
+  return { ...receipt, status: getNextStatus(receipt.status, 'requeue') };
+}
+
+function markFailed(receipt: Receipt, errorCode: ErrorCode): Receipt {
+  return { ...receipt, status: getNextStatus(receipt.status, 'fail'), errorCode };
+}
+
+/** `remote` is the server's current record, whether the `PUT` was applied or refused with 409. */
+export function applyPutReply(receipt: Receipt, remote: RemoteReceipt): Receipt {
+  const merged = mergeRemoteReceipt(receipt, remote);
+  if (merged.status !== 'sending') {
+    return merged;
+  }
+  // The merge advances `baseRevision` only past an earlier mutation of this device.
+  const isRebased = merged.baseRevision !== receipt.baseRevision;
+  return isRebased ? markRequeued(merged) : markFailed(merged, 'revision_conflict');
+}
+
+export function applySendFailure(receipt: Receipt, errorCode: ErrorCode, nowMs: number): Receipt {
+  if (INTERRUPTION_CODES.includes(errorCode)) {
+    return markRequeued(receipt);
+  }
+  if (errorCode === 'receipt_deleted') {
+    return markFailed({ ...receipt, remote: null }, errorCode);
+  }
+  if (errorCode === 'image_missing' || receipt.retryCount >= RETRY_DELAYS_MS.length) {
+    return markFailed(receipt, errorCode);
+  }
+  return {
+    ...markRequeued(receipt),
+    retryCount: receipt.retryCount + 1,
+    nextAttemptAtMs: nowMs + RETRY_DELAYS_MS[receipt.retryCount],
+  };
+}
+
+/** A delay above the longest backoff means that the clock was set back: the receipt is due. */
+export function getRemainingDelayMs(nextAttemptAtMs: number, nowMs: number): number {
+  const delayMs = nextAttemptAtMs - nowMs;
+  return delayMs > 0 && delayMs <= MAX_RETRY_DELAY_MS ? delayMs : 0;
+}

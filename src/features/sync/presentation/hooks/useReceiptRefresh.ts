@@ -1,0 +1,24 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useAccountServices } from '@/features/auth/presentation/hooks/useAccount';
+
+import { refreshReceipts } from '../../data/refreshReceipts';
+
+export interface ReceiptRefresh {
+  /** For pull-to-refresh. Rejects with an `AppError`. */
+  refresh: () => Promise<void>;
+  /** True only during `refresh`; the poll on focus is silent. */
+  isRefreshing: boolean;
+}
+
+/** Pulls the changes feed and polls the statuses whenever the calling screen gains focus. */
+export function useReceiptRefresh(): ReceiptRefresh {
+  const { sync } = useAccountServices();
+  const options = { mutationFn: () => refreshReceipts(sync) };
+  const { mutate: refreshSilently } = useMutation(options);
+  const { mutateAsync: refresh, isPending: isRefreshing } = useMutation(options);
+  useFocusEffect(useCallback(() => refreshSilently(), [refreshSilently]));
+  return { refresh, isRefreshing };
+}

@@ -1,0 +1,13 @@
+import type { Database } from './Database';
+
+export async function getPreference(database: Database, key: string): Promise<string | null> {
+  const row = await database.getFirst<{ value: string }>(
+    'SELECT value FROM preferences WHERE key = ?',
+    [key],
+  );
+  return row?.value ?? null;
+}
+
+export function setPreference(database: Database, key: string, value: string): Promise<void> {
+  return database.runStatement('REPLACE INTO preferences (key, value) VALUES (?, ?)', [key, value]);
+}

@@ -1,0 +1,15 @@
+import { createHash, randomFillSync } from 'node:crypto';
+import type { BinaryToTextEncoding } from 'node:crypto';
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+export const CryptoEncoding = { BASE64: 'base64' };
+
+export const getRandomValues = randomFillSync;
+
+export async function digestStringAsync(
+  algorithm: string,
+  data: string,
+  { encoding }: { encoding: BinaryToTextEncoding },
+) {
+  return createHash(algorithm).update(data).digest(encoding);
+}
