@@ -13,7 +13,6 @@ export const detail = defineMessages({
     notFound: {
       title: 'この領収書は削除されました',
       message: 'ほかの領収書は一覧からご覧いただけます。',
-      action: '一覧に戻る',
     },
     image: {
       label: '領収書の画像',
@@ -54,7 +53,6 @@ export const detail = defineMessages({
     notFound: {
       title: 'This receipt was deleted',
       message: 'Your other receipts are in the list.',
-      action: 'Back to receipts',
     },
     image: {
       label: 'Receipt image',

@@ -4,7 +4,6 @@ export const receipts = defineMessages({
   ja: {
     loading: '領収書を読み込んでいます',
     loadFailed: '領収書を読み込めませんでした',
-    refreshing: '最新の状態を確認しています',
     refreshFailed: '更新できませんでした。%{reason}',
     offline: 'オフラインです。接続後に自動で送信します。',
     search: '支払先・金額で検索',
@@ -47,11 +46,9 @@ export const receipts = defineMessages({
     conflict: {
       changedTitle: '別の端末で変更されています',
       changedMessage: 'どちらの内容を残すかお選びください。',
-      localVersion: 'この端末の内容',
-      remoteVersion: '別の端末の内容',
+      local: { title: 'この端末の内容', action: 'この端末の内容を送信' },
+      remote: { title: '別の端末の内容', action: '別の端末の内容を残す' },
       differentImage: '画像の切り抜きも異なります。',
-      keepLocal: 'この端末の内容を送信',
-      keepRemote: '別の端末の内容を残す',
       deletedTitle: '別の端末で削除されています',
       deletedMessage: '必要な領収書であれば、新しい領収書として送信できます。',
       sendAsNew: '新しい領収書として送信',
@@ -59,12 +56,12 @@ export const receipts = defineMessages({
       unappliedMessage:
         '編集中に領収書が取り込まれました。次の変更は政務活動費サービスで入力してください。',
       unappliedCrop: '切り抜きの変更は反映されていません。',
+      dismiss: '確認しました',
     },
   },
   en: {
     loading: 'Loading receipts',
     loadFailed: 'Could not load receipts',
-    refreshing: 'Checking for updates',
     refreshFailed: 'Could not refresh. %{reason}',
     offline: 'You are offline. Receipts are sent once you reconnect.',
     search: 'Search by payee or amount',
@@ -107,11 +104,9 @@ export const receipts = defineMessages({
     conflict: {
       changedTitle: 'Changed on another device',
       changedMessage: 'Choose the version to keep.',
-      localVersion: 'This device',
-      remoteVersion: 'Other device',
+      local: { title: 'This device', action: 'Send this version' },
+      remote: { title: 'Other device', action: 'Keep the other version' },
       differentImage: 'The images are also cropped differently.',
-      keepLocal: 'Send this version',
-      keepRemote: 'Keep the other version',
       deletedTitle: 'Deleted on another device',
       deletedMessage: 'If you still need this receipt, you can send it as a new one.',
       sendAsNew: 'Send as a new receipt',
@@ -119,6 +114,7 @@ export const receipts = defineMessages({
       unappliedMessage:
         'The receipt was imported while you were editing it. Make these changes on the expense service.',
       unappliedCrop: 'The new crop was not applied.',
+      dismiss: 'Got it',
     },
   },
 });

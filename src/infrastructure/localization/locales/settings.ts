@@ -11,18 +11,23 @@ export const settings = defineMessages({
     version: 'Reshipa %{version}',
     signOut: {
       action: 'サインアウト',
-      title: 'サインアウトしますか？',
-      message: '送信済みの領収書は、もう一度連携すると表示されます。',
-      unsentTitle: '未送信の領収書が%{count}件あります',
-      unsentMessage:
-        'サインアウトすると、未送信の領収書と未送信の変更はこの端末から削除され、元に戻せません。送信済みの内容は残ります。',
-      discard: '破棄してサインアウト',
+      withoutUnsent: {
+        title: 'サインアウトしますか？',
+        message: '送信済みの領収書は、もう一度連携すると表示されます。',
+        confirm: 'サインアウト',
+      },
+      withUnsent: {
+        title: '未送信の領収書が%{count}件あります',
+        message:
+          'サインアウトすると、未送信の領収書と未送信の変更はこの端末から削除され、元に戻せません。送信済みの内容は残ります。',
+        confirm: '破棄してサインアウト',
+      },
       failed: 'サインアウトできませんでした。%{reason}',
     },
     licenses: {
       title: 'オープンソースライセンス',
       introduction: 'Reshipaは、次のオープンソースソフトウェアを利用して作られています。',
-      noText: 'このソフトウェアは %{license} ライセンスで提供されています。',
+      noText: 'このソフトウェアには、ライセンスの全文が同梱されていません。',
     },
   },
   en: {
@@ -35,18 +40,23 @@ export const settings = defineMessages({
     version: 'Reshipa %{version}',
     signOut: {
       action: 'Sign out',
-      title: 'Sign out?',
-      message: 'Your sent receipts appear again when you link your account.',
-      unsentTitle: { one: 'You have 1 unsent receipt', other: 'You have %{count} unsent receipts' },
-      unsentMessage:
-        'Signing out discards unsent receipts and unsent edits from this device, and cannot be undone. What you have already sent is kept.',
-      discard: 'Discard and sign out',
+      withoutUnsent: {
+        title: 'Sign out?',
+        message: 'Your sent receipts appear again when you link your account.',
+        confirm: 'Sign out',
+      },
+      withUnsent: {
+        title: { one: 'You have 1 unsent receipt', other: 'You have %{count} unsent receipts' },
+        message:
+          'Signing out discards unsent receipts and unsent edits from this device, and cannot be undone. What you have already sent is kept.',
+        confirm: 'Discard and sign out',
+      },
       failed: 'Could not sign out. %{reason}',
     },
     licenses: {
       title: 'Open-source licences',
       introduction: 'Reshipa is built with the following open-source software.',
-      noText: 'This software is provided under the %{license} licence.',
+      noText: 'This package does not include the full text of its licence.',
     },
   },
 });

@@ -1,0 +1,95 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+
+import { ContentColumn } from '@/components/ContentColumn';
+import { showToast } from '@/components/Toast';
+import { useReceiptRefresh } from '@/features/sync/presentation/hooks/useReceiptRefresh';
+import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+import { useTheme } from '@/infrastructure/theme/ThemeProvider';
+import { SPACING } from '@/infrastructure/theme/tokens';
+import { RAISED_BUTTON_OVERHANG, useTabBarHeight } from '@/navigation/tabBarLayout';
+
+import type { ReceiptSummary } from '../../domain/receipt';
+import type { ReceiptFilter } from '../../domain/receiptFilter';
+import { getErrorMessage } from '../errorMessages';
+import { useReceiptList } from '../hooks/useReceiptQueries';
+import { LoadError } from './LoadError';
+import { ReceiptListSkeleton } from './ReceiptListSkeleton';
+import { ReceiptRow } from './ReceiptRow';
+
+interface ReceiptListProps {
+  filter: ReceiptFilter;
+  header: ReactElement;
+  emptyState?: ReactElement;
+}
+
+function renderReceipt({ item }: ListRenderItemInfo<ReceiptSummary>): ReactElement {
+  return (
+    <ContentColumn style={styles.item}>
+      <ReceiptRow receipt={item} />
+    </ContentColumn>
+  );
+}
+
+export function ReceiptList({ filter, header, emptyState }: ReceiptListProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const paddingBottom = useTabBarHeight() + RAISED_BUTTON_OVERHANG;
+  const { data, error, hasNextPage, fetchNextPage, refetch } = useReceiptList(filter);
+  const { refresh, isRefreshing } = useReceiptRefresh();
+  const listRef = useRef<FlashListRef<ReceiptSummary>>(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filter]);
+
+  function handleRefresh(): void {
+    refresh().catch((refreshError) => {
+      const message = t('receipts.refreshFailed', { reason: getErrorMessage(refreshError, t) });
+      showToast({ variant: 'error', message });
+    });
+  }
+
+  function handleEndReached(): void {
+    if (hasNextPage) {
+      // Cancelling a running refetch would leave outdated rows in the loaded pages.
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  if (!data) {
+    return error ? <LoadError error={error} onRetry={refetch} /> : <ReceiptListSkeleton />;
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      testID="receipt-list"
+      data={data}
+      renderItem={renderReceipt}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={2}
+      // The default keeps the old first row in view, which hides a new receipt above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={handleRefresh}
+          colors={[colors.primary]}
+          tintColor={colors.secondaryText}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingBottom: SPACING.sm } });

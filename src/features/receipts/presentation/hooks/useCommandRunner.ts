@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { showToast } from '@/components/Toast';
+import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+
+import type { ReceiptCommands } from '../../data/receiptCommands';
+import { getErrorMessage } from '../errorMessages';
+import { useReceiptCommands } from './useReceiptCommands';
+
+type CommandCall = (commands: ReceiptCommands) => Promise<unknown>;
+
+interface CommandRunner {
+  runCommand: (call: CommandCall) => void;
+  isRunning: boolean;
+}
+
+/** Runs a receipt command for a button, and reports its failure in a toast. */
+export function useCommandRunner(): CommandRunner {
+  const { t } = useTranslation();
+  const commands = useReceiptCommands();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (call: CommandCall) => call(commands),
+    onError: (error) => showToast({ variant: 'error', message: getErrorMessage(error, t) }),
+  });
+  return { runCommand: mutate, isRunning: isPending };
+}

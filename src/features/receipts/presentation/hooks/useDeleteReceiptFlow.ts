@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { showToast } from '@/components/Toast';
+import { useAppServices } from '@/infrastructure/device/AppServices';
+import type { ConfirmationRequest } from '@/infrastructure/device/dialogs';
+import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+import type { Translate } from '@/infrastructure/localization/translator';
+
+import type { Receipt } from '../../domain/receipt';
+import { getErrorMessage } from '../errorMessages';
+import { useReceiptCommands } from './useReceiptCommands';
+
+interface DeleteReceiptFlow {
+  /** Asks for confirmation first. Resolves to whether the receipt was deleted; never rejects. */
+  requestDelete: (receipt: Receipt) => Promise<boolean>;
+  isDeleting: boolean;
+}
+
+function createConfirmationRequest(receipt: Receipt, t: Translate): ConfirmationRequest {
+  const labels = { confirmLabel: t('common.delete'), cancelLabel: t('common.cancel') };
+  if (receipt.status === 'imported') {
+    return {
+      title: t('detail.delete.importedTitle'),
+      message: t('detail.delete.importedMessage'),
+      ...labels,
+    };
+  }
+  return {
+    title: t('detail.delete.title'),
+    message: t(`detail.delete.${receipt.mayExistOnServer ? 'sentMessage' : 'unsentMessage'}`),
+    ...labels,
+  };
+}
+
+export function useDeleteReceiptFlow(): DeleteReceiptFlow {
+  const { t } = useTranslation();
+  const { dialogs } = useAppServices();
+  const commands = useReceiptCommands();
+  const { mutateAsync: deleteReceipt, isPending: isDeleting } = useMutation({
+    mutationFn: ({ id, status }: Receipt) =>
+      status === 'imported' ? commands.deleteLocalCopy(id) : commands.deleteReceipt(id),
+  });
+
+  async function requestDelete(receipt: Receipt): Promise<boolean> {
+    if (!(await dialogs.confirmDestructiveAction(createConfirmationRequest(receipt, t)))) {
+      return false;
+    }
+    try {
+      await deleteReceipt(receipt);
+    } catch (error) {
+      const message = t('detail.delete.failed', { reason: getErrorMessage(error, t) });
+      showToast({ variant: 'error', message });
+      return false;
+    }
+    showToast({ variant: 'success', message: t('detail.delete.done') });
+    return true;
+  }
+
+  return { requestDelete, isDeleting };
+}

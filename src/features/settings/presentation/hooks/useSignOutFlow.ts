@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { showToast } from '@/components/Toast';
+import { useSignOut } from '@/features/auth/presentation/hooks/useAccount';
+import { UNSENT_STATUSES } from '@/features/receipts/domain/receiptStatus';
+import { getErrorMessage } from '@/features/receipts/presentation/errorMessages';
+import { useReceiptQueries } from '@/features/receipts/presentation/hooks/useReceiptQueries';
+import { useAppServices } from '@/infrastructure/device/AppServices';
+import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+
+/** Returns a function that signs out after a confirmation, which warns about unsent receipts. */
+export function useSignOutFlow(): () => void {
+  const { t } = useTranslation();
+  const { dialogs } = useAppServices();
+  const queries = useReceiptQueries();
+  const signOut = useSignOut();
+
+  async function confirmAndSignOut(): Promise<void> {
+    const unsentCount = await queries.countByStatus(UNSENT_STATUSES);
+    const prompt = unsentCount > 0 ? 'withUnsent' : 'withoutUnsent';
+    const isConfirmed = await dialogs.confirmDestructiveAction({
+      title: t(`settings.signOut.${prompt}.title`, { count: unsentCount }),
+      message: t(`settings.signOut.${prompt}.message`),
+      confirmLabel: t(`settings.signOut.${prompt}.confirm`),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) {
+      await signOut({ discardUnsent: unsentCount > 0 });
+    }
+  }
+
+  const { mutate } = useMutation({
+    mutationFn: confirmAndSignOut,
+    onError: (error) => {
+      const message = t('settings.signOut.failed', { reason: getErrorMessage(error, t) });
+      showToast({ variant: 'error', message });
+    },
+  });
+  return mutate;
+}
