@@ -17,7 +17,10 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/benchmarks'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/src/testing/setupJest.ts',
+      '<rootDir>/src/testing/setupDataLayer.ts',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',

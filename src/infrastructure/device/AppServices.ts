@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { AppearancePreference } from '../theme/colors';
 import type { BackgroundTask } from './backgroundTask';
 import type { Camera } from './camera';
 import type { DatePickerProps } from './DeviceDatePicker';
@@ -18,6 +19,8 @@ export interface AppServices {
   imageFiles: ImageFiles;
   ImageViewer: ComponentType<ImageViewerProps>;
   openSystemSettings: () => Promise<void>;
+  /** Makes system dialogs, pickers and the keyboard follow the app's appearance setting. */
+  setSystemColorScheme: (appearance: AppearancePreference) => void;
   signInRedirectUri: string;
   tokenStore: TokenStore;
   workletRunner: WorkletRunner;

@@ -6,6 +6,7 @@ import { common } from './locales/common';
 import { crop } from './locales/crop';
 import { detail } from './locales/detail';
 import { errors } from './locales/errors';
+import { guidelines } from './locales/guidelines';
 import { read } from './locales/read';
 import { receipts } from './locales/receipts';
 import { settings } from './locales/settings';
@@ -21,6 +22,7 @@ export const CATALOGS = {
   crop,
   detail,
   errors,
+  guidelines,
   read,
   receipts,
   settings,

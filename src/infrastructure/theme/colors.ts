@@ -1,4 +1,5 @@
 export type ColorScheme = 'light' | 'dark';
+export type AppearancePreference = ColorScheme | 'system';
 export type ColorVariant = 'neutral' | 'info' | 'success' | 'locked' | 'warning' | 'error';
 
 /** Colours that are the same in both schemes, for images and what is drawn over them. */
