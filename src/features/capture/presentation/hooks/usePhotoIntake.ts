@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { normalizePhoto } from '@/features/crop/data/photo';
+import { AppError, getErrorCode } from '@/features/sync/domain/appError';
+import { useAppServices } from '@/infrastructure/device/AppServices';
+import type { CameraHandle } from '@/infrastructure/device/camera';
+import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+
+import { pickLibraryPhoto, type SourcePhoto, takeCameraPhoto } from '../../data/photoSources';
+import { getPhotoFocalLengthMm } from '../../domain/focalLength';
+
+type IntakeActivity = 'capturing' | 'importing';
+
+interface IntakeRequest {
+  activity: IntakeActivity;
+  getSourcePhoto: () => Promise<SourcePhoto | null>;
+}
+
+export interface PhotoIntake {
+  activity: IntakeActivity | null;
+  /** Describes the last failure until the next attempt, or until the screen loses focus. */
+  errorMessage: string | null;
+  capturePhoto: (camera: CameraHandle, zoomFactor: number) => void;
+  importPhoto: () => void;
+}
+
+/** Gets a photo from the camera or the library, normalises it and opens Crop. */
+export function usePhotoIntake(): PhotoIntake {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { imageFiles } = useAppServices();
+
+  const { mutate, reset, isPending, isError, error, variables } = useMutation({
+    async mutationFn({ getSourcePhoto }: IntakeRequest) {
+      if (imageFiles.isStorageLow()) {
+        throw new AppError('storage_full', 'free disk space is too low for a new photo');
+      }
+      const source = await getSourcePhoto();
+      if (source === null) return;
+      const photo = await normalizePhoto(source.uri).finally(() =>
+        imageFiles.deleteTemporaryFile(source.uri),
+      );
+      const focalLengthMm = getPhotoFocalLengthMm(source.lensFocalLengthMm, photo.size);
+      navigation.navigate('Crop', { photo, focalLengthMm });
+    },
+  });
+
+  useEffect(
+    () => (isError ? navigation.addListener('blur', reset) : undefined),
+    [isError, navigation, reset],
+  );
+
+  function getErrorMessage(): string {
+    if (getErrorCode(error) === 'storage_full') return t('errors.codes.storage_full');
+    return t(
+      variables?.activity === 'importing' ? 'capture.importFailed' : 'capture.captureFailed',
+    );
+  }
+
+  return {
+    activity: isPending ? variables.activity : null,
+    errorMessage: isError ? getErrorMessage() : null,
+    capturePhoto: (camera, zoomFactor) =>
+      mutate({ activity: 'capturing', getSourcePhoto: () => takeCameraPhoto(camera, zoomFactor) }),
+    importPhoto: () => mutate({ activity: 'importing', getSourcePhoto: pickLibraryPhoto }),
+  };
+}

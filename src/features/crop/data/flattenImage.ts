@@ -1,0 +1,65 @@
+import { ImageFormat, type SkData } from '@shopify/react-native-skia';
+
+import type { WorkletRunner } from '@/infrastructure/device/workletRunner';
+
+import { getOutputSizes, type OutputKind } from './imageSizes';
+import type { Photo } from './photo';
+import { decodeImage, resizeImage, warpImage, withDisposal } from './skiaImages';
+import { withFileData } from './withFileData';
+import { getFlattenedSize } from '../domain/flattenedSize';
+import type { Corners, Size } from '../domain/geometry';
+import { getFlatteningHomography, type Homography } from '../domain/homography';
+
+/** JPEG bytes without EXIF data. */
+export type FlattenedImages = Record<OutputKind, Uint8Array>;
+
+const JPEG_QUALITIES = { reading: 90, upload: 80, thumbnail: 80 };
+
+function renderOutputs(
+  jpeg: SkData,
+  homography: Homography,
+  flattenedSize: Size,
+  outputSizes: Record<OutputKind, Size>,
+): FlattenedImages {
+  'worklet';
+  let image = withDisposal(decodeImage(jpeg), (photo) =>
+    warpImage(photo, homography, flattenedSize),
+  );
+
+  // Each output is resized from the previous one, so the calls go from largest to smallest.
+  function encodeOutput(kind: OutputKind): Uint8Array {
+    const size = outputSizes[kind];
+    if (size.width !== image.width() || size.height !== image.height()) {
+      const resizedImage = resizeImage(image, size);
+      image.dispose();
+      image = resizedImage;
+    }
+    return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITIES[kind]);
+  }
+
+  try {
+    const reading = encodeOutput('reading');
+    const upload = encodeOutput('upload');
+    return { reading, upload, thumbnail: encodeOutput('thumbnail') };
+  } finally {
+    image.dispose();
+  }
+}
+
+/**
+ * Maps the area inside `corners` to a rectangle with the paper's true aspect ratio, off the JS
+ * thread. The first corner becomes the top-left corner of the output.
+ */
+export async function flattenImage(
+  workletRunner: WorkletRunner,
+  photo: Photo,
+  corners: Corners,
+  focalLengthMm: number,
+): Promise<FlattenedImages> {
+  const flattenedSize = getFlattenedSize(corners, photo.size, focalLengthMm);
+  const homography = getFlatteningHomography(corners, photo.size, flattenedSize);
+  const outputSizes = getOutputSizes(flattenedSize);
+  return withFileData(photo.uri, (jpeg) =>
+    workletRunner.run(renderOutputs, jpeg, homography, flattenedSize, outputSizes),
+  );
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { type Corners, rotateCorners, shiftCorners } from '../../domain/geometry';
+import { getQuarterTurns } from '../editorGeometry';
+
+interface CropSelection {
+  quarterTurns: number;
+  /** In coordinates of the rotated photo, clockwise from the top-left corner on the screen. */
+  displayedCorners: Corners;
+  /** The same corners in the unrotated photo. Their order records the rotation. */
+  photoCorners: Corners;
+  setDisplayedCorners: (corners: Corners) => void;
+  rotateClockwise: () => void;
+}
+
+/** Rotates the coordinates of each corner and keeps their order. */
+function rotateCoordinates(corners: Corners, quarterTurns: number): Corners {
+  return shiftCorners(rotateCorners(corners, quarterTurns), -quarterTurns);
+}
+
+/** Follows `initialCorners`, which are in the unrotated photo, until the user changes anything. */
+export function useCropSelection(initialCorners: Corners): CropSelection {
+  const [editedCorners, setEditedCorners] = useState<Corners | null>(null);
+  const [quarterTurns, setQuarterTurns] = useState(() => getQuarterTurns(initialCorners));
+  const photoCorners = editedCorners ?? initialCorners;
+  return {
+    quarterTurns,
+    displayedCorners: rotateCoordinates(photoCorners, quarterTurns),
+    photoCorners,
+    setDisplayedCorners: (corners) => setEditedCorners(rotateCoordinates(corners, -quarterTurns)),
+    rotateClockwise: () => {
+      setEditedCorners(shiftCorners(photoCorners, 1));
+      setQuarterTurns((quarterTurns + 1) % 4);
+    },
+  };
+}
