@@ -1,5 +1,3 @@
-import { type ReactNode, useState } from 'react';
-
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import type { DatePickerProps } from '@/infrastructure/device/DeviceDatePicker';
@@ -7,6 +5,7 @@ import { useTranslation } from '@/infrastructure/localization/LocalizationProvid
 import { useTheme } from '@/infrastructure/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/infrastructure/theme/tokens';
 import { TEXT_VARIANTS } from '@/infrastructure/theme/typography';
+import { type ReactNode, useState } from 'react';
 
 /** Stands in for the native calendar with the browser's date input. */
 export function BrowserDatePicker({

@@ -1,14 +1,30 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
-import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+import { useReceipt } from '@/features/receipts/presentation/hooks/useReceiptQueries';
+import { FIXED_COLORS } from '@/infrastructure/theme/colors';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function ReadScreen(): ReactNode {
-  const { t } = useTranslation();
+import { ReadContent } from '../components/ReadContent';
+
+export function ReadScreen({ route, navigation }: RootScreenProps<'Read'>): ReactNode {
+  const { data: receipt, error } = useReceipt(route.params.receiptId);
+  const isFocused = useIsFocused();
+  const isDeleted = receipt === null;
+
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.goBack();
+  }, [isDeleted, isFocused, navigation]);
+
+  if (error) throw error;
   return (
-    <Screen>
-      <StackHeader title={t('read.title')} />
+    <Screen hasDarkHeader style={!receipt && styles.loading}>
+      {/* A re-crop changes the key, which drops the zoom and the reads of the previous image. */}
+      {receipt && <ReadContent key={`${receipt.id}/${receipt.images.reading}`} receipt={receipt} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ loading: { backgroundColor: FIXED_COLORS.imageCanvas } });

@@ -1,0 +1,23 @@
+import { showToast } from '@/components/Toast';
+import { getErrorMessage } from '@/features/receipts/presentation/errorMessages';
+import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+import type { MessageKey } from '@/infrastructure/localization/translator';
+
+interface ReadToasts {
+  showInfo: (key: MessageKey) => void;
+  showError: (error: unknown) => void;
+  showReadFailure: () => void;
+}
+
+/** At the bottom, a toast would cover a row or lie behind the keyboard. */
+const position = 'top';
+
+export function useReadToasts(): ReadToasts {
+  const { t } = useTranslation();
+  return {
+    showInfo: (key) => showToast({ variant: 'info', message: t(key), position }),
+    showError: (error) =>
+      showToast({ variant: 'error', message: getErrorMessage(error, t), position }),
+    showReadFailure: () => showToast({ variant: 'error', message: t('read.failed'), position }),
+  };
+}
