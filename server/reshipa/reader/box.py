@@ -45,6 +45,11 @@ class Box:
         """Invert `get_point`."""
         return project_point(x - self.center_x, y - self.center_y, self.angle)
 
+    def clip_width(self, start: float, end: float) -> "Box":
+        """Return the part between the offsets `start` and `end` from the centre."""
+        start, end = max(start, -self.width / 2), min(end, self.width / 2)
+        return Box(*self.get_point((start + end) / 2, 0), end - start, self.height, self.angle)
+
     def rotate_direction(self, quarter_turns: int) -> "Box":
         """Return the same rectangle with its reading direction turned clockwise."""
         box = replace(self, angle=self.angle + quarter_turns * math.pi / 2)
@@ -64,3 +69,15 @@ def merge_boxes(boxes: list[Box]) -> Box:
     along, across = zip(*offsets, strict=True)
     x, y = widest.get_point((min(along) + max(along)) / 2, (min(across) + max(across)) / 2)
     return Box(x, y, max(along) - min(along), max(across) - min(across), widest.angle)
+
+
+def get_bounds(boxes: list[Box], image_size: tuple[int, int], margin: float = 0) -> Bounds:
+    """Return the upright rectangle around `boxes` and `margin`, clipped to the image."""
+    xs, ys = zip(*(corner for box in boxes for corner in box.corners), strict=True)
+    width, height = image_size
+    return (
+        max(min(xs) - margin, 0),
+        max(min(ys) - margin, 0),
+        min(max(xs) + margin, width),
+        min(max(ys) + margin, height),
+    )

@@ -1,6 +1,5 @@
 """Recognised text, as OCR hands it to extraction."""
 
-import unicodedata
 from dataclasses import dataclass
 from statistics import median
 
@@ -9,15 +8,14 @@ from reshipa.reader.box import Box
 
 @dataclass(frozen=True)
 class Segment:
-    """A run of text between wide gaps. `raw_text` is empty until the box has been recognised."""
+    """A run of NFKC text between wide gaps, with the recogniser's score for each character.
 
-    raw_text: str
-    score: float
+    `text` is empty until `box` has been recognised.
+    """
+
     box: Box
-
-    @property
-    def text(self) -> str:
-        return unicodedata.normalize("NFKC", self.raw_text)
+    text: str = ""
+    scores: tuple[float, ...] = ()
 
 
 @dataclass(frozen=True)
@@ -38,6 +36,14 @@ class Line:
     def get_segments(self, start: int, end: int) -> tuple[Segment, ...]:
         """Return the segments that overlap `text[start:end]`."""
         return self.segments[self.text.count("\t", 0, start) : self.text.count("\t", 0, end) + 1]
+
+    def get_digit_score(self, start: int, end: int) -> float:
+        """Return the lowest score among the numerals of `text[start:end]`."""
+        text = self.text
+        scores = [score for segment in self.segments for score in (*segment.scores, 1.0)]
+        return min(
+            (scores[index] for index in range(start, end) if text[index].isnumeric()), default=0.0
+        )
 
 
 def remove_whitespace(text: str) -> str:

@@ -6,12 +6,12 @@ from statistics import median
 
 from PIL.Image import Image
 
-from reshipa.reader.box import Box
+from reshipa.reader.box import Box, get_bounds
 from reshipa.reader.extraction.candidates import Candidate
 from reshipa.reader.extraction.registration_number import extract_registration_number
 from reshipa.reader.ocr.engine import OcrEngine
+from reshipa.reader.readings import create_reading
 from reshipa.reader.receipt_search import search_fields
-from reshipa.reader.regions import create_reading, get_bounds
 from reshipa.reader.types import FieldName, ReceiptReading
 
 _FIRST_DETECTION_PIXEL_COUNT = 150_000
@@ -41,15 +41,10 @@ def read_receipt(engine: OcrEngine, image: Image, today: date) -> ReceiptReading
         for name, candidate in search_fields(page, today).items():
             fields[name] = max(fields[name], candidate, key=_get_confidence)
         lines += page.lines
-    readings = {
-        name: create_reading(candidate, image)
-        for name, candidate in fields.items()
-        if candidate is not None and candidate.confidence >= _MIN_CONFIDENCE
-    }
     return ReceiptReading(
-        amount=readings.get(FieldName.AMOUNT),
-        date=readings.get(FieldName.DATE),
-        payee=readings.get(FieldName.PAYEE),
+        amount=create_reading(fields[FieldName.AMOUNT], image),
+        date=create_reading(fields[FieldName.DATE], image),
+        payee=create_reading(fields[FieldName.PAYEE], image),
         registration_number=extract_registration_number(lines),
     )
 
@@ -72,5 +67,5 @@ def _detect_text(engine: OcrEngine, image: Image) -> list[Box]:
 
 def _detect_again(engine: OcrEngine, image: Image, boxes: list[Box], text_height: int) -> list[Box]:
     median_height = median(box.height for box in boxes)
-    bounds = get_bounds(boxes, image, margin=2 * median_height)
+    bounds = get_bounds(boxes, image.size, margin=2 * median_height)
     return engine.detect_boxes(image, bounds, text_height / median_height)

@@ -1,7 +1,7 @@
 """The order in which a whole receipt is recognised: likely lines first, the rest if needed."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from datetime import date
 from functools import partial
 
@@ -16,93 +16,112 @@ from reshipa.reader.extraction.registration_number import (
 )
 from reshipa.reader.ocr.page import Page
 from reshipa.reader.types import FieldName
-from reshipa.reader.verification import (
-    Extractor,
-    find_verified_candidate,
-    get_digits,
-    get_name_key,
-)
+from reshipa.reader.verification import Extractor, find_verified_candidate
+from reshipa.reader.voting import vote_on_digits, vote_on_name
 
 _HEADER_ROW_COUNT = 12
-_MAX_TOTAL_LABEL_ASPECT_RATIO = 4.5
-_MAX_TOTAL_ROW_ASPECT_RATIO = 10
 # A total can still be followed by a discount or a grand total.
 _ROW_COUNT_AFTER_TOTAL = 2
-_DATE_HINT = re.compile(r"20[0-9]{2}\D|令和|[年日]")
 
-_SUFFICIENT_AMOUNT_CONFIDENCE = 0.95
-_SUFFICIENT_DATE_CONFIDENCE = 0.9
-_SUFFICIENT_PAYEE_CONFIDENCE = 0.7
-# Reached only when a cross-check confirms the digits, so a second reading adds nothing.
-_CROSS_CHECKED_CONFIDENCE = 0.98
+# Lengths of text, in multiples of its height.
+_MAX_TOTAL_LABEL_LENGTH = 4.5
+_MAX_TOTAL_ROW_LENGTH = 10
+_MIN_DATE_LENGTH = 4.5
+
+_USEFUL_PREFIX = re.compile(r"20[0-9]{2}(?![0-9])|令和|[年日]|株式|有限|合同|\([株有]")
 
 
 def search_fields(page: Page, today: date) -> dict[FieldName, Candidate | None]:
     extract_date = partial(extract_receipt_date, today=today)
-    _recognize_until(page, page.rows[:_HEADER_ROW_COUNT], extract_date, _SUFFICIENT_DATE_CONFIDENCE)
+    _recognize_header(page, extract_date)
     amount = _search_amount(page)
-    _skim_remaining_rows(page, extract_date, amount)
-    _recognize_until(page, reversed(page.rows), extract_date, 0.8)
+    _search_registration_number(page)
     return {
         FieldName.AMOUNT: amount,
-        FieldName.DATE: find_verified_candidate(
-            page, extract_date, get_digits, _CROSS_CHECKED_CONFIDENCE
-        ),
+        FieldName.DATE: _search_date(page, extract_date),
         FieldName.PAYEE: _search_payee(page),
     }
 
 
-def _get_confidence(page: Page, extract: Extractor) -> float:
-    return max((candidate.confidence for candidate in extract(page.lines)), default=0.0)
+def _recognize_header(page: Page, extract_date: Extractor) -> None:
+    rows = page.rows[:_HEADER_ROW_COUNT]
+    has_date = partial(_has_candidate, page, extract_date, min_confidence=0.8)
+    has_payee = partial(_has_candidate, page, extract_payee, min_confidence=0.8)
+    _recognize_until(page, rows, lambda: has_date() or has_payee())
+    _skim_until(page, rows, has_date)
+    _recognize_until(page, rows, has_date)
 
 
-def _recognize_until(
-    page: Page, rows: Iterable[list[Box]], extract: Extractor, confidence: float
-) -> None:
+def _search_amount(page: Page) -> Candidate | None:
+    has_amount = partial(_has_candidate, page, extract_amount)
+    likely_rows = [row for row in page.rows if _can_hold_total(row)]
+    _recognize_until(page, likely_rows, partial(has_amount, min_confidence=0.95))
+    for row in [row for row in likely_rows if not page.is_recognized(row)][:_ROW_COUNT_AFTER_TOTAL]:
+        page.recognize_boxes(row)
+    other_rows = sorted(page.rows, key=lambda row: (len(row) == 1, _get_length(row)))
+    _recognize_until(page, other_rows, partial(has_amount, min_confidence=0.9))
+    return find_verified_candidate(page, extract_amount, vote_on_digits)
+
+
+def _search_registration_number(page: Page) -> None:
+    def has_number() -> bool:
+        return extract_registration_number(page.lines) is not None
+
+    for line in page.lines:
+        if mentions_registration_number(line.text) and not has_number():
+            page.verify_box(line.segments[-1].box, vote_on_digits)
+    _skim_until(page, reversed(page.rows), has_number)
+
+
+def _search_date(page: Page, extract_date: Extractor) -> Candidate | None:
+    has_date = partial(_has_candidate, page, extract_date)
+    _skim_until(page, reversed(page.rows), partial(has_date, min_confidence=0.9))
+    _recognize_until(page, reversed(page.rows), partial(has_date, min_confidence=0.8))
+    return find_verified_candidate(page, extract_date, vote_on_digits)
+
+
+def _search_payee(page: Page) -> Candidate | None:
+    find_verified_candidate(page, extract_payee, vote_on_name)
+    rows = [row for row in reversed(page.rows) if not _can_hold_total(row)]
+    _recognize_until(
+        page, rows[:10], partial(_has_candidate, page, extract_payee, min_confidence=0.7)
+    )
+    return find_verified_candidate(page, extract_payee, vote_on_name)
+
+
+def _has_candidate(page: Page, extract: Extractor, min_confidence: float) -> bool:
+    return any(candidate.confidence >= min_confidence for candidate in extract(page.lines))
+
+
+def _recognize_until(page: Page, rows: Iterable[list[Box]], is_done: Callable[[], bool]) -> None:
     for row in rows:
-        if not all(map(page.is_recognized, row)):
-            if _get_confidence(page, extract) >= confidence:
-                return
+        if page.is_recognized(row):
+            continue
+        if is_done():
+            return
+        page.recognize_boxes(row)
+
+
+def _skim_until(page: Page, rows: Iterable[list[Box]], is_done: Callable[[], bool]) -> None:
+    """Recognise only the long rows that start like a date, company or registration number."""
+    for row in rows:
+        if page.is_recognized(row) or _get_length(row) < _MIN_DATE_LENGTH:
+            continue
+        if is_done():
+            return
+        prefix = page.recognize_prefix(row[0])
+        if _USEFUL_PREFIX.search(prefix) or mentions_registration_number(prefix):
             page.recognize_boxes(row)
+
+
+def _get_length(boxes: list[Box]) -> float:
+    return sum(box.aspect_ratio for box in boxes)
 
 
 def _can_hold_total(row: list[Box]) -> bool:
     """A total has a short label and a short figure; item names and sentences are longer."""
     return (
-        sum(box.aspect_ratio for box in row[:-1]) <= _MAX_TOTAL_LABEL_ASPECT_RATIO
-        and sum(box.aspect_ratio for box in row) <= _MAX_TOTAL_ROW_ASPECT_RATIO
-        and len(row) > 1
+        len(row) > 1
+        and _get_length(row[:-1]) <= _MAX_TOTAL_LABEL_LENGTH
+        and _get_length(row) <= _MAX_TOTAL_ROW_LENGTH
     )
-
-
-def _search_amount(page: Page) -> Candidate | None:
-    likely_rows = [row for row in page.rows if _can_hold_total(row)]
-    _recognize_until(page, likely_rows + page.rows, extract_amount, _SUFFICIENT_AMOUNT_CONFIDENCE)
-    following_rows = [row for row in likely_rows if not page.is_recognized(row[0])]
-    for row in following_rows[:_ROW_COUNT_AFTER_TOTAL]:
-        page.recognize_boxes(row)
-    return find_verified_candidate(page, extract_amount, get_digits)
-
-
-def _skim_remaining_rows(page: Page, extract_date: Extractor, amount: Candidate | None) -> None:
-    """Find a missing registration number or date by the first characters of each long line."""
-    needs_date = _get_confidence(page, extract_date) < _SUFFICIENT_DATE_CONFIDENCE
-    needs_number = extract_registration_number(page.lines) is None
-    for row in reversed(page.rows):
-        if not (needs_date or needs_number):
-            return
-        if page.is_recognized(row[0]) or row[-1].aspect_ratio < 4.5:
-            continue
-        prefix = page.recognize_prefix(row[0])
-        if mentions_registration_number(prefix) or (needs_date and _DATE_HINT.search(prefix)):
-            page.recognize_boxes(row)
-            needs_date = _get_confidence(page, extract_date) < _SUFFICIENT_DATE_CONFIDENCE
-            needs_number = extract_registration_number(page.lines) is None
-
-
-def _search_payee(page: Page) -> Candidate | None:
-    payee = find_verified_candidate(page, extract_payee, get_name_key)
-    if payee is not None and payee.confidence >= _SUFFICIENT_PAYEE_CONFIDENCE:
-        return payee
-    _recognize_until(page, reversed(page.rows), extract_payee, _SUFFICIENT_PAYEE_CONFIDENCE)
-    return find_verified_candidate(page, extract_payee, get_name_key)

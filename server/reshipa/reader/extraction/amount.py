@@ -7,7 +7,7 @@ from reshipa.reader.extraction.candidates import (
     Evidence,
     rank_candidates,
     sum_weights,
-    weigh_recognition,
+    weigh_digit_score,
 )
 from reshipa.reader.extraction.figure_roles import Role
 from reshipa.reader.extraction.figures import Figure, find_figures
@@ -56,7 +56,7 @@ def _can_be_total(figure: Figure, figures: list[Figure]) -> bool:
 def _weigh_appearance(figure: Figure, median_height: float) -> float:
     return (
         _ROLE_LOG_ODDS[figure.role]
-        + weigh_recognition(figure.segments)
+        + weigh_digit_score(figure.digit_score)
         + sum_weights(
             (figure.has_currency_mark, 0.5),
             (figure.has_terminator, 2.5),

@@ -28,9 +28,9 @@ def sum_weights(*checks: tuple[object, float]) -> float:
     return sum(weight for condition, weight in checks if condition)
 
 
-def weigh_recognition(segments: tuple[Segment, ...]) -> float:
+def weigh_digit_score(score: float) -> float:
     """Return the log-odds penalty for a low recogniser score. A high score proves nothing."""
-    return min(0.0, 8 * (min(segment.score for segment in segments) - 0.9))
+    return min(0.0, 5 * (score - 0.95))
 
 
 def rank_candidates(evidence: Iterable[Evidence]) -> list[Candidate]:

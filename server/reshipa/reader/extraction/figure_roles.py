@@ -38,7 +38,7 @@ _ROLE_PATTERNS = [
         (Role.TAX, r"税(?!込)|消費|tax|^\W*[内外]\d+%"),
         (Role.GRAND_TOTAL, r"総合?計|総額|領[収收]金?額|請求(?:金?額|合計)"),
         (Role.TOTAL, r"合[計言]|会計|買い?上げ?(?:計|金?額)|total"),
-        (Role.PAYMENT, r"支払|現[金計]|[ク夕].?ジ|ジッ|カード|マネー|決済|[掛信]計|交通系"),
+        (Role.PAYMENT, r"支払|現[金計言]|[ク夕].?ジ|ジッ|カード|マネー|決済|[掛信][計言]|交通系"),
         (Role.PAYMENT, r"pay|cash|credit|visa|master|jcb"),
         (Role.TOTAL_FRAGMENT, r"^\W*(?:.?計十?|.?言十|[合台].?)\W*(?:\d+点)?$"),
         (Role.CHARGE, r"金額|料金|運賃|代金|会費|(?:利用|精算|売上)額|(?:通行|駐車|宿泊)料|金\W*$"),

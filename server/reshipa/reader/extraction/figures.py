@@ -11,7 +11,7 @@ from reshipa.reader.parsers.numerals import KANJI_NUMERALS
 _FIGURE = re.compile(
     rf"""
     (?P<minus>[-△▲]\ ?)?
-    (?P<prefix>[¥\\][\s*]*)?
+    (?P<prefix>[¥\\][\s*]*|(?<!\w)[Y半夫羊])?
     (?<![0-9])(?P<numeral>
         [1-9][0-9]{{0,2}}(?:\s?[,.、]{{1,2}}\s?[0-9][0-9oO]{{2}})+(?![0-9])
         | (?<=[金¥])[0-9{KANJI_NUMERALS}]+(?=[円圓])
@@ -37,6 +37,7 @@ class Figure:
     role: Role
     segments: tuple[Segment, ...]
     span: tuple[int, int]
+    digit_score: float
     has_currency_mark: bool
     # Closed against tampering, as the total of a formal 領収書 is: ¥1,280- or 金1,280円也.
     has_terminator: bool
@@ -76,6 +77,7 @@ def find_line_figures(line: Line, label_above: str = "") -> list[Figure]:
                 Role.DISCOUNT if match["minus"] else role,
                 line.get_segments(*match.span()),
                 match.span(),
+                line.get_digit_score(*match.span()),
                 has_currency_mark,
                 has_terminator=has_currency_mark and match[0][-1] in "也-ー一―",
             )

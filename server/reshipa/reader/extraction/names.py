@@ -1,26 +1,63 @@
 """The name within a segment of text, without its decoration and common OCR errors."""
 
+import math
 import re
 
-_LEADING_LABEL = re.compile(r"^(?:発行[者元]|加盟店名?|店舗?名|事業者名|会社名|取扱[店局])[:;\s]+")
+from reshipa.reader.lines import Segment
+
+_LEADING_LABEL = re.compile(
+    r"^(?:(?:発行[者元]|加盟店名?|店舗?名|事業者名|取扱[店局])[:;\s]+|〒?[0-9]{3}-[0-9]{4}(?!-))"
+)
 _TRAILING_DETAIL = re.compile(
-    r"\W*(?:(?<![A-Za-z])(?:TEL|Tel|FAX)(?![A-Za-z])|電話|登録番号|〒"
+    r"[\s(]*(?:(?<![A-Za-z])(?:TEL|Tel|FAX)(?![A-Za-z])|電話|(?:事業者)?登.?[番香播]号|〒"
     r"|T[0-9-]{13}|0[0-9]{1,3}-[0-9]{2,4}-).*|\s印$"
 )
-_EDGE_SYMBOLS = re.compile(r"^[^\w(]+|[^\w).!]+$")
-_KATAKANA = "[ァ-ヶー]"
-_KATAKANA_REPAIRS = str.maketrans("力卜口工夕二八才儿一-", "カトロエタニハオルーー")
-# No long vowel follows ン, so a hyphen there is a real one.
-_MISREAD_KATAKANA = re.compile(
-    rf"(?<={_KATAKANA})[力卜口工夕二八才儿](?={_KATAKANA})|^[力卜口工夕才](?={_KATAKANA})"
-    rf"|(?<=[ァ-ヲ])(?:-(?![A-Za-z0-9])|一(?={_KATAKANA}|$))"
-)
+_EDGE_SYMBOLS = re.compile(r"^[^\w(]+|^[O0] |[^\w).!]+$")
 # A letter-spaced name: 若 葉 交 通.
 _LETTER_SPACING = re.compile(r"(?<!\S\S)(?<=[^\x00-\x7f]) (?=[^\x00-\x7f](?!\S))")
+# An emblem beside a logo is read as a first character with a score below this.
+_MAX_EMBLEM_SCORE = 0.55
+
+_KATAKANA = "[ァ-ヶー]"
+_LOOKALIKE_REPAIRS = str.maketrans("力卜口工夕二八才儿一-</", "カトロエタニハオルーーくノ")
+_LOOKALIKE = re.compile(
+    rf"(?<={_KATAKANA})[力卜口工夕二八才儿](?={_KATAKANA})|^[力卜口工夕才](?={_KATAKANA})"
+    # No long vowel follows ン, so a hyphen there is a real one.
+    rf"|(?<=[ァ-ヲ])(?:-(?![A-Za-z0-9])|一(?={_KATAKANA}|$))"
+    r"|(?<=[\w<])<(?=<?[ぁ-ん])|(?<=[一-龥])/(?=[一-龥]$)"
+)
+_DAMAGED_COMPANY_FORMS = {
+    "株式会社": re.compile(r"株式会(?!社).?$|.式会社|株[^式]?会社|株式[^会]社"),
+    "有限会社": re.compile(r"有限.?$|.限会社|有限[^会]社"),
+}
 
 
-def clean_name(text: str) -> str:
-    name = _LETTER_SPACING.sub("", " ".join(text.split()))
-    name = _TRAILING_DETAIL.sub("", _LEADING_LABEL.sub("", name))
-    name = _MISREAD_KATAKANA.sub(lambda match: match[0].translate(_KATAKANA_REPAIRS), name)
+def clean_name(segment: Segment) -> str:
+    name = " ".join(segment.text[1 if _has_emblem(segment) else 0 :].split())
+    for pattern in (_LETTER_SPACING, _LEADING_LABEL, _TRAILING_DETAIL):
+        name = pattern.sub("", name)
+    name = _LOOKALIKE.sub(lambda match: match[0].translate(_LOOKALIKE_REPAIRS), name)
+    for company_form, pattern in _DAMAGED_COMPANY_FORMS.items():
+        name = pattern.sub(company_form, name)
     return _EDGE_SYMBOLS.sub("", name)
+
+
+def get_name_score(segment: Segment) -> float:
+    """Return the product of the recogniser's scores for the letters of the name."""
+    name = clean_name(segment)
+    score = math.prod(
+        score
+        for character, score in zip(segment.text, segment.scores, strict=True)
+        if character.isalnum() and character in name
+    )
+    # What was removed as an emblem or a stray stroke can have been the first letter.
+    return score * (0.7 if _has_emblem(segment) or segment.text.startswith("/") else 1)
+
+
+def estimate_name_accuracy(segments: tuple[Segment, ...]) -> float:
+    """Return the probability that the name has no wrong letter; the raw score understates it."""
+    return math.pow(math.prod(map(get_name_score, segments)), 0.7)
+
+
+def _has_emblem(segment: Segment) -> bool:
+    return len(segment.text) > 3 and segment.scores[0] < _MAX_EMBLEM_SCORE

@@ -7,7 +7,7 @@ from difflib import SequenceMatcher
 from itertools import pairwise
 
 from reshipa.reader.extraction.candidates import Candidate, sum_weights
-from reshipa.reader.extraction.names import clean_name
+from reshipa.reader.extraction.names import clean_name, estimate_name_accuracy
 from reshipa.reader.extraction.payee_patterns import (
     ADDRESSEE,
     BRANCH,
@@ -50,7 +50,7 @@ def extract_payee(lines: list[Line]) -> list[Candidate]:
     names = _join_stacked_logos(_find_names(lines))
     names = [name for name in names if len(re.sub(r"[\d_]", "", name.key)) >= 2]
     candidates = [
-        Candidate(name.text, name.segments, 1 / (1 + math.exp(-_weigh_name(name, names, lines))))
+        Candidate(name.text, name.segments, _estimate_confidence(name, names, lines))
         for name in names
     ]
     return sorted(candidates, key=lambda candidate: -candidate.confidence)
@@ -61,7 +61,7 @@ def _find_names(lines: list[Line]) -> list[_Name]:
     names = []
     for line_index, line in enumerate(lines):
         for index, segment in enumerate(line.segments):
-            text = clean_name(segment.text)
+            text = clean_name(segment)
             text_with_next = Line(line.segments[index : index + 2]).compact_text
             if text and not (
                 NOT_A_NAME.search(remove_whitespace(text))
@@ -81,7 +81,7 @@ def _join_stacked_logos(names: list[_Name]) -> list[_Name]:
             all(name.is_logo and name.text.isascii() for name in (upper, lower))
             and min(len(upper.text), len(lower.text)) >= 3
             and lower.line_index == upper.line_index + 1
-            and 0.6 < upper.height_ratio / lower.height_ratio < 1.7
+            and 0.5 < upper.height_ratio / lower.height_ratio < 2
         ):
             text, segments = f"{upper.text} {lower.text}", upper.segments + lower.segments
             logo = _Name(text, segments, upper.line_index, upper.height_ratio + lower.height_ratio)
@@ -89,33 +89,37 @@ def _join_stacked_logos(names: list[_Name]) -> list[_Name]:
     return names
 
 
+def _estimate_confidence(name: _Name, names: list[_Name], lines: list[Line]) -> float:
+    """Multiply the chance that `name` is the issuer by the chance that it was read correctly."""
+    misreading_probability = 1 - estimate_name_accuracy(name.segments)
+    if any(name.key in other.key for other in names if other is not name):
+        misreading_probability *= 0.4
+    return (1 - misreading_probability) / (1 + math.exp(-_weigh_name(name, names, lines)))
+
+
 def _weigh_name(name: _Name, names: list[_Name], lines: list[Line]) -> float:
     text = remove_whitespace(name.text)
-    is_in_header = name.line_index < _HEADER_LINE_COUNT
-    is_largest = all(other.height_ratio <= name.height_ratio for other in names if other.is_logo)
+    header_names = [other for other in names if other.line_index < _HEADER_LINE_COUNT]
+    names_above = [other for other in header_names if other.line_index < name.line_index]
+    is_largest = all(other.height_ratio <= name.height_ratio for other in header_names)
     is_repeated = any(_are_similar(name.key, other.key) for other in names if other is not name)
-    is_below_logo = any(other.is_logo and other.line_index < name.line_index for other in names)
+    repeats_logo = any(_are_similar(name.key, other.key) for other in names_above)
     has_company_form = COMPANY_FORM.search(text)
     has_trade_word = TRADE_WORD.search(text)
     is_branch = BRANCH.search(text) and not has_trade_word and not has_company_form
     nearby_lines = lines[max(0, name.line_index - 1) : name.line_index + 4]
-    recognition_weight = 12 * (min(segment.score for segment in name.segments) - 1)
-    return (
-        -2.0
-        + recognition_weight
-        + sum_weights(
-            (has_company_form, 3.2),
-            (has_trade_word and not has_company_form, 1.3),
-            (is_in_header and not has_company_form, 1.0),
-            (name is names[0], 0.8),
-            (name.is_logo and is_largest, 1.8),
-            (is_repeated, 1.3),
-            (any(CONTACT_DETAIL.search(line.compact_text) for line in nearby_lines), 1.0),
-            # 駅前店 under a logo names only the location, unless it repeats the logo.
-            (is_branch, -1.0 if is_below_logo and not is_repeated else 0.5),
-            (SLOGAN.search(text), -1.5),
-            (len(name.key) <= 2, -1.0),
-        )
+    return -2.0 + sum_weights(
+        (has_company_form, 3.2),
+        (has_trade_word and not has_company_form, 2.0),
+        (name in header_names and not has_company_form, 1.0),
+        (name is names[0], 0.8),
+        (name.is_logo and is_largest, 1.5),
+        (is_repeated, 1.3),
+        (any(CONTACT_DETAIL.search(line.compact_text) for line in nearby_lines), 1.0),
+        # 駅前店 under a logo names only the location, unless it repeats the logo.
+        (is_branch, -2.0 if names_above and not repeats_logo else 0.5),
+        (SLOGAN.search(text), -1.5),
+        (len(name.key) <= 2, -1.0),
     )
 
 
@@ -124,4 +128,4 @@ def _are_similar(first: str, second: str) -> bool:
     blocks = SequenceMatcher(None, first, second).get_matching_blocks()
     min_block_size = 3 if first.isascii() else 2
     common_length = sum(block.size for block in blocks if block.size >= min_block_size)
-    return common_length >= 0.7 * min(len(first), len(second))
+    return common_length >= 0.6 * min(len(first), len(second))

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from datetime import date
 
-from reshipa.reader.extraction.candidates import sum_weights, weigh_recognition
+from reshipa.reader.extraction.candidates import sum_weights, weigh_digit_score
 from reshipa.reader.lines import Line, Segment, remove_whitespace
 from reshipa.reader.parsers import parse_receipt_date
 
@@ -21,7 +21,7 @@ _DATE_PATTERNS = [
     for pattern in (
         # After an unmistakable year, any one misread character can stand for 年 or 月.
         rf"(?P<year>2\ ?0\ ?[0-9]\ ?[0-9]|{_ERA_YEAR})\s*[^0-9][\s-]*"
-        rf"(?P<month>{_NUMBER})\s*[^0-9:][\s-]*{_DAY}",
+        rf"(?P<month>{_NUMBER})(?:\s*[^0-9:][\s-]*|(?=[0-9]{{2}}日)){_DAY}",
         rf"(?<![0-9])(?P<year>{_NUMBER})\s*年[\s-]*(?P<month>{_NUMBER})\s*月[\s-]*{_DAY}",
         r"(?<![0-9A-Za-z./-])(?P<year>[0-9]{1,2})(?P<separator>[./-])[ -]?(?P<month>[0-9]{1,2})"
         rf"(?P=separator)[ -]?{_DAY}(?![./-][0-9])",
@@ -29,8 +29,8 @@ _DATE_PATTERNS = [
         rf"(?P<year>)(?<![0-9])(?P<month>{_NUMBER})\s*(?:月|/(?=.*[0-9]:[0-9]))[\s-]*{_DAY}",
     )
 ]
-_MISREAD_DIGIT = re.compile(r"(?<=[0-9年月/])[OoIl|](?=[0-9年月日/])")
-_DIGIT_REPAIRS = {"O": "0", "o": "0", "I": "1", "l": "1", "|": "1"}
+_MISREAD_DIGIT = re.compile(r"(?<=[0-9年月/])[OoIl|ZSEB](?=[0-9年月日/])")
+_DIGIT_REPAIRS = str.maketrans("OoIl|ZSEB", "001112568")
 
 
 @dataclass(frozen=True)
@@ -43,14 +43,16 @@ class PrintedDate:
 
 
 def find_printed_dates(line: Line, today: date) -> list[PrintedDate]:
-    text = _MISREAD_DIGIT.sub(lambda match: _DIGIT_REPAIRS[match[0]], line.text)
+    text = _MISREAD_DIGIT.sub(lambda match: match[0].translate(_DIGIT_REPAIRS), line.text)
     dates = []
     for pattern in _DATE_PATTERNS:
         for match in pattern.finditer(text):
             parts = filter(None, match.group("year", "month", "day"))
             if value := parse_receipt_date(remove_whitespace("/".join(parts)), today):
                 segments = line.get_segments(*match.span())
-                log_odds = _weigh_form(match, value) + weigh_recognition(segments)
+                log_odds = _weigh_form(match, value) + weigh_digit_score(
+                    line.get_digit_score(*match.span())
+                )
                 dates.append(PrintedDate(value, segments, match.span(), log_odds))
         # Blank out the matches, so that a looser pattern cannot match a part of them again.
         text = pattern.sub(lambda match: "_" * len(match[0]), text)
@@ -64,6 +66,8 @@ def _weigh_form(match: re.Match[str], value: date) -> float:
         (is_weekday_correct, 2.5),
         (match["weekday"] and not is_weekday_correct, -3.0),
         (not match["year"], -3.5),
+        # Part of the day was lost together with 日.
+        ("月" in match[0] and "日" not in match[0], -2.0),
         (has_short_year and "年" not in match[0], -1.0),
         # The block number of an address: 6-1-4.
         (re.fullmatch(r"[0-9-]{5,7}", match[0]), -4.0),

@@ -8,48 +8,60 @@ from reshipa.reader.extraction.candidates import (
     Evidence,
     rank_candidates,
     sum_weights,
-    weigh_recognition,
+    weigh_digit_score,
 )
 from reshipa.reader.extraction.figure_roles import Role
 from reshipa.reader.extraction.figures import Figure, find_line_figures
-from reshipa.reader.extraction.names import clean_name
+from reshipa.reader.extraction.names import clean_name, estimate_name_accuracy
 from reshipa.reader.extraction.printed_dates import find_printed_dates
 from reshipa.reader.lines import Line, Segment
 from reshipa.reader.parsers import parse_payee
 
 Point = tuple[float, float]
 
+_SELECTION_LOG_ODDS = 1.5
 
-def select_amount(line: Line, point: Point) -> list[Candidate]:
-    """Return the figure of `line` that `point` is on, or that follows the label it is on."""
-    figures = [figure for figure in find_line_figures(line) if figure.value]
-    figures = [figure for figure in figures if figure.has_currency_mark] or figures
-    nearest = sorted(figures, key=lambda figure: _get_distance(line, figure.span, point))[:1]
+
+def select_amount(lines: list[Line], point: Point) -> list[Candidate]:
+    """Return the figure that `point` is on, or that follows the label it is on."""
+    figures = sorted(
+        ((figure, line) for line in lines for figure in find_line_figures(line) if figure.value),
+        key=lambda pair: (
+            not pair[0].has_currency_mark,
+            _get_distance(pair[1], pair[0].span, point),
+        ),
+    )
     return rank_candidates(
-        Evidence(str(figure.value), figure.segments, _weigh_figure(figure)) for figure in nearest
+        Evidence(str(figure.value), figure.segments, _weigh_figure(figure))
+        for figure, _ in figures[:1]
     )
 
 
-def select_receipt_date(line: Line, point: Point, today: date) -> list[Candidate]:
-    dates = find_printed_dates(line, today)
-    nearest = sorted(dates, key=lambda printed: _get_distance(line, printed.span, point))[:1]
+def select_receipt_date(lines: list[Line], point: Point, today: date) -> list[Candidate]:
+    """Return the date that `point` is on, or that follows the label it is on."""
+    dates = sorted(
+        ((printed, line) for line in lines for printed in find_printed_dates(line, today)),
+        key=lambda pair: _get_distance(pair[1], pair[0].span, point),
+    )
     return rank_candidates(
-        Evidence(printed.value.isoformat(), printed.segments, printed.log_odds + 1.5)
-        for printed in nearest
+        Evidence(
+            printed.value.isoformat(), printed.segments, _SELECTION_LOG_ODDS + printed.log_odds
+        )
+        for printed, _ in dates[:1]
     )
 
 
-def select_payee(segments: tuple[Segment, ...]) -> list[Candidate]:
-    payee = parse_payee(" ".join(clean_name(segment.text) for segment in segments))
+def select_payee(segments: tuple[Segment, ...]) -> Candidate | None:
+    payee = parse_payee(" ".join(map(clean_name, segments)))
     if payee is None:
-        return []
-    return rank_candidates([Evidence(payee, segments, 2 + 2 * weigh_recognition(segments))])
+        return None
+    return Candidate(payee, segments, estimate_name_accuracy(segments))
 
 
 def _weigh_figure(figure: Figure) -> float:
     return (
-        1.5
-        + weigh_recognition(figure.segments)
+        _SELECTION_LOG_ODDS
+        + weigh_digit_score(figure.digit_score)
         + sum_weights(
             (figure.has_currency_mark, 2.0),
             (figure.role is Role.UNRELATED, -2.0),

@@ -26,11 +26,11 @@ def crop_line(image: Image, box: Box, stretch: float = 1.0) -> MatLike:
         fillcolor="white",
     )
     width = int(np.clip(LINE_HEIGHT * box.aspect_ratio * stretch, _MIN_LINE_WIDTH, _MAX_LINE_WIDTH))
-    pixels = _remove_seal(np.asarray(line.resize((width, LINE_HEIGHT), Resampling.BILINEAR)))
+    pixels = remove_seal(np.asarray(line.resize((width, LINE_HEIGHT), Resampling.BILINEAR)))
     return cv2.normalize(pixels, pixels, 0, 255, cv2.NORM_MINMAX)
 
 
-def _remove_seal(pixels: MatLike) -> MatLike:
+def remove_seal(pixels: MatLike) -> MatLike:
     """Convert to grey so that red ink fades, unless the line has no other ink."""
     luminance = cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY)
     without_red = cv2.max(luminance, pixels[:, :, 0])

@@ -10,6 +10,7 @@ from rapidocr import RapidOCR
 from rapidocr.ch_ppocr_det import TextDetOutput
 
 from reshipa.reader.box import Bounds, Box
+from reshipa.reader.ocr.crop import remove_seal
 from reshipa.reader.ocr.weights import DETECTION_MODEL_PATH
 
 # The network takes sides that are multiples of this.
@@ -39,7 +40,7 @@ class Detector:
         extent = np.array(bounds[2:]) - origin
         width, height = (max(1, round(side * scale / _STRIDE)) * _STRIDE for side in extent)
         resized = image.resize((width, height), Resampling.BILINEAR, bounds, reducing_gap=1.5)
-        quadrilaterals = cast(TextDetOutput, self._engine(resized)).boxes
+        quadrilaterals = cast(TextDetOutput, self._engine(remove_seal(np.asarray(resized)))).boxes
         if quadrilaterals is None:
             return []
         return [_fit_box(points * extent / (width, height) + origin) for points in quadrilaterals]

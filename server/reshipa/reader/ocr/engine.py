@@ -44,4 +44,5 @@ class OcrEngine:
         return self._sum_scores(image, reverse_boxes(samples)) > self._sum_scores(image, samples)
 
     def _sum_scores(self, image: Image, boxes: list[Box]) -> float:
-        return sum(self._recognizer.recognize_line(crop_line(image, box))[1] for box in boxes)
+        readings = (self._recognizer.recognize_line(crop_line(image, box)) for box in boxes)
+        return sum(score**2 for _, scores in readings for score in scores)
