@@ -25,9 +25,12 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
   return (
     <View style={styles.container}>
       <ImageViewport uri={uri} label={label} imageZoom={imageZoom} gesture={gesture} />
-      <ZoomButton imageZoom={imageZoom} />
+      <ZoomButton imageZoom={imageZoom} style={styles.button} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1, alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  container: { flex: 1, alignSelf: 'stretch' },
+  button: { alignSelf: 'center' },
+});

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Point } from '@/features/crop/domain/geometry';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
-import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/infrastructure/theme/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/infrastructure/theme/tokens';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -21,7 +21,7 @@ interface ZoomButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The one-handed alternative to a pinch, in the bottom right corner of its parent. */
+/** The one-handed alternative to a pinch. */
 export function ZoomButton({ imageZoom, target = TOP_CENTER, style }: ZoomButtonProps): ReactNode {
   const { t } = useTranslation();
   const { settledFrame, viewport, zoomTo } = imageZoom;
@@ -34,30 +34,35 @@ export function ZoomButton({ imageZoom, target = TOP_CENTER, style }: ZoomButton
   }
 
   return (
-    <Touchable onPress={toggleZoom} style={[styles.button, style]}>
-      <Icon name={isZoomed ? 'zoom-out' : 'zoom-in'} color={FIXED_COLORS.onImage} />
-      <AppText
-        variant="caption"
-        weight="semibold"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.label}
-      >
-        {t(isZoomed ? 'read.image.zoomOut' : 'read.image.zoomIn')}
-      </AppText>
+    <Touchable onPress={toggleZoom} style={[styles.touchTarget, style]}>
+      <View style={styles.pill}>
+        <Icon name={isZoomed ? 'zoom-out' : 'zoom-in'} color={FIXED_COLORS.accent} size={20} />
+        <AppText
+          variant="label"
+          weight="bold"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
+          {t(isZoomed ? 'read.image.zoomOut' : 'read.image.zoomIn')}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.sm,
-    minWidth: 52,
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
     alignItems: 'center',
-    padding: SPACING.xs,
-    borderRadius: RADIUS.input,
-    backgroundColor: FIXED_COLORS.buttonOnImage,
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: 76,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 5,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+    borderColor: FIXED_COLORS.accent,
   },
-  label: { color: FIXED_COLORS.onImage },
+  label: { color: FIXED_COLORS.accent },
 });

@@ -8,7 +8,7 @@ export const read = defineMessages({
     confirmedOffline: '接続後に自動で送信します',
     done: '完了',
     finished: '読み取りました。内容を確認してください',
-    failed: '読み取れませんでした。入力してください',
+    failed: '読み取れません。入力してください',
     offline: 'オフラインでは読み取れません。手入力してください',
     selectRowFirst: '先に、読み取る項目を選んでください',
     duplicate: { message: '同じ日付・金額の領収書があります', view: '見る' },
@@ -20,8 +20,8 @@ export const read = defineMessages({
     },
     hints: {
       reading: '読み取っています…',
-      review: '直す項目は下から選べます',
-      tapOrDrag: '%{field}の文字をタップ、または囲む',
+      review: '直すときは項目を選びます',
+      tapOrDrag: '%{field}をタップ、または囲む',
       tapOrHold: '%{field}をタップ、長押しで囲む',
       offline: 'オフラインです',
     },
@@ -80,8 +80,8 @@ export const read = defineMessages({
     hints: {
       reading: 'Reading the receipt…',
       review: 'Select a row to correct it',
-      tapOrDrag: '%{field}: tap it or drag a box',
-      tapOrHold: '%{field}: tap it, or hold and drag',
+      tapOrDrag: '%{field}: tap or drag a box',
+      tapOrHold: '%{field}: tap, or hold and drag',
       offline: 'You are offline',
     },
     row: {

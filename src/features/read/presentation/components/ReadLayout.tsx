@@ -20,27 +20,23 @@ export function ReadLayout({ imagePane, isEditing, children }: ReadLayoutProps):
   const { colors } = useTheme();
   const isTablet = useIsTablet();
   const insets = useSafeAreaInsets();
-  // The light status bar needs the dark background above both columns.
-  const sidePanelStyle = { marginTop: insets.top, backgroundColor: colors.background };
+  const imagePaneStyle = isTablet
+    ? [styles.container, { paddingBottom: insets.bottom + SPACING.sm }]
+    : [styles.topPane, isEditing && styles.topPaneWhileEditing];
+  // The margin keeps the dark background behind the whole status bar, whose text is light.
+  const panelStyle = isTablet
+    ? [styles.sidePanel, { marginTop: insets.top, backgroundColor: colors.background }]
+    : styles.bottomPanel;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={styles.container}
     >
-      {isTablet ? (
-        <View style={[styles.canvas, styles.columns]}>
-          <View style={[styles.container, { paddingBottom: insets.bottom + SPACING.lg }]}>
-            {imagePane}
-          </View>
-          <View style={[styles.sidePanel, sidePanelStyle]}>{children}</View>
-        </View>
-      ) : (
-        <View style={styles.canvas}>
-          <View style={[styles.topPane, isEditing && styles.topPaneWhileEditing]}>{imagePane}</View>
-          {children}
-        </View>
-      )}
+      <View testID="read-layout" style={[styles.canvas, isTablet && styles.columns]}>
+        <View style={imagePaneStyle}>{imagePane}</View>
+        <View style={panelStyle}>{children}</View>
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -49,7 +45,15 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   canvas: { flex: 1, backgroundColor: FIXED_COLORS.imageCanvas },
   columns: { flexDirection: 'row' },
-  sidePanel: { width: '50%', maxWidth: 420, paddingTop: 52, padding: SPACING.sm },
+  sidePanel: {
+    width: '50%',
+    maxWidth: 420,
+    padding: SPACING.sm,
+    paddingTop: 52,
+    borderTopLeftRadius: RADIUS.sheet,
+  },
+  // The rows share the height with the image pane directly, and a rotation remounts nothing.
+  bottomPanel: { display: 'contents' },
   topPane: { flexGrow: 1, flexShrink: 1, flexBasis: '34%', minHeight: 0, overflow: 'hidden' },
   // The user copies from the image, so it takes the room of the rows that are not being edited.
   topPaneWhileEditing: { flexBasis: '45%' },

@@ -6,6 +6,7 @@ import { useImageZoom } from '@/components/zoom/useImageZoom';
 import { ZoomButton } from '@/components/zoom/ZoomButton';
 import { getScrollableAxes } from '@/components/zoom/zoomGeometry';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
+import { SPACING } from '@/infrastructure/theme/tokens';
 import { useIsTablet } from '@/infrastructure/theme/useIsTablet';
 
 import { DragBoxOutline } from './DragBoxOutline';
@@ -36,40 +37,54 @@ export function ReceiptCanvas({ uri, editor }: ReceiptCanvasProps): ReactNode {
   const selectedRegion = selectedField && fields[selectedField].region;
   return (
     <>
-      <View style={styles.image}>
-        <ImageViewport
-          uri={uri}
-          label={t('read.image.label')}
-          imageZoom={imageZoom}
-          gesture={gesture}
-        >
-          {FIELD_NAMES.map((field) => {
-            const region = pendingRegions[field] ?? fields[field].region;
-            return (
-              region && (
-                <RegionMarker
-                  key={field}
-                  region={region}
-                  label={t(pendingRegions[field] ? 'read.row.reading' : `common.fields.${field}`)}
-                  isHighlighted={field === selectedField || fields[field].isLowConfidence}
-                  frame={frame}
-                />
-              )
-            );
-          })}
-          <DragBoxOutline dragBox={dragBox} />
-          {editor.isAutoReading && <ScanLine frame={frame} />}
-        </ImageViewport>
-        <ZoomButton
-          imageZoom={imageZoom}
-          target={selectedRegion ? getRegionCenter(selectedRegion) : undefined}
-        />
-      </View>
+      <ImageViewport
+        uri={uri}
+        label={t('read.image.label')}
+        imageZoom={imageZoom}
+        gesture={gesture}
+      >
+        {FIELD_NAMES.map((field) => {
+          const region = pendingRegions[field] ?? fields[field].region;
+          return (
+            region && (
+              <RegionMarker
+                key={field}
+                region={region}
+                label={t(pendingRegions[field] ? 'read.row.reading' : `common.fields.${field}`)}
+                isHighlighted={field === selectedField || fields[field].isLowConfidence}
+                // The date is usually printed close to the payee.
+                labelSide={field === 'date' ? 'left' : 'right'}
+                frame={frame}
+              />
+            )
+          );
+        })}
+        <DragBoxOutline dragBox={dragBox} />
+        {editor.isAutoReading && <ScanLine frame={frame} />}
+      </ImageViewport>
       {(isTablet || editor.editingField === null) && (
-        <ReadHint editor={editor} requiresLongPress={getScrollableAxes(settledFrame, viewport).x} />
+        <View style={styles.toolbar}>
+          <ReadHint
+            editor={editor}
+            requiresLongPress={getScrollableAxes(settledFrame, viewport).x}
+          />
+          <ZoomButton
+            imageZoom={imageZoom}
+            target={selectedRegion ? getRegionCenter(selectedRegion) : undefined}
+          />
+        </View>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ image: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: 2,
+  },
+});
