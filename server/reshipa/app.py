@@ -17,7 +17,12 @@ from reshipa.request_limits import init_request_limits
 from reshipa.sockets import SocketLimitMiddleware, init_sockets
 
 ENGINE_OPTIONS = {
-    "connect_args": {"connect_timeout": 5},
+    "connect_args": {
+        "connect_timeout": 5,
+        # A host that dies in a transaction must not hold an account's lock, nor make the
+        # requests that wait for that lock exhaust the pool.
+        "options": "-c lock_timeout=10s -c idle_in_transaction_session_timeout=60s",
+    },
     "hide_parameters": True,
     "pool_pre_ping": True,
     "pool_size": 10,

@@ -7,6 +7,7 @@ from pathlib import Path
 import limits
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 from webargs.fields import DelimitedList
 
 from reshipa.errors import flatten_messages
@@ -53,6 +54,16 @@ class ConfigError(Exception):
     """An environment variable is missing or invalid."""
 
 
+def validate_database_url(database_url: str) -> None:
+    message = "must have the form postgresql://user@host/database"
+    try:
+        url = parse_database_url(database_url)
+    except (ArgumentError, ValueError) as error:
+        raise ValidationError(message) from error
+    if not url.database:
+        raise ValidationError(message)
+
+
 def validate_directory(path: str) -> None:
     # Creating a missing directory would hide an unmounted share, and strand images on one host.
     if not Path(path).is_dir():
@@ -66,14 +77,15 @@ def validate_rate_limit(rate_limit: str) -> None:
         raise ValidationError(f"must have the form 600/minute, got {rate_limit!r}") from error
 
 
+validate_redis_url = validate.Regexp("rediss?://", error="must start with redis:// or rediss://")
 validate_secret = validate.Length(
     min=MIN_SECRET_LENGTH, error="must have at least {min} characters"
 )
 
 
 class EnvironmentSchema(Schema):
-    database_url = fields.String(required=True)
-    redis_url = fields.String(required=True)
+    database_url = fields.String(required=True, validate=validate_database_url)
+    redis_url = fields.String(required=True, validate=validate_redis_url)
     media_directory = fields.String(required=True, validate=validate_directory)
     secret_key = fields.String(required=True, validate=validate_secret)
     integration_tokens = DelimitedList(

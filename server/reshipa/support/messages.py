@@ -1,10 +1,16 @@
 """Plain-text messages for the support inbox."""
 
+from email import charset
+
 from flask_mail import Message
 
 from reshipa.auth.models import Account
 from reshipa.extensions import get_config
 from reshipa.support.models import Submission
+
+# Importing Flask-Mail turns base64 off for UTF-8 bodies. A paragraph of over 332 Japanese
+# characters then exceeds SMTP's line limit, and the mail server rejects the message.
+charset.add_charset("utf-8", header_enc=charset.SHORTEST, body_enc=charset.BASE64)
 
 
 def create_message(submission: Submission, account: Account) -> Message:
