@@ -13,11 +13,13 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button that shows its pressed and disabled states. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+  // A busy control keeps its contrast, because its label reports the progress.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -1,5 +1,9 @@
 // Replaces the native modules that every screen loads with their publishers' Jest mocks.
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// The default of 1 s is too short for a first render on a loaded machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),

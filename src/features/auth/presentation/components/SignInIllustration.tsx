@@ -17,7 +17,7 @@ const TAG_SIZE = { width: 42, height: 14 };
 export function SignInIllustration(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Svg width="100%" height="100%" viewBox="-24 -14 248 290" preserveAspectRatio="xMidYMax meet">
+    <Svg width="100%" height="100%" viewBox="-24 -12 248 293" preserveAspectRatio="xMidYMax meet">
       <G transform="rotate(-5 100 145)" fontFamily="sans-serif" fontSize={9}>
         <ReceiptIllustration />
         {MARKS.map(({ field, color, x, y, ...size }) => (

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -25,6 +25,9 @@ const BENEFITS = [
   { name: 'send', icon: 'cloud-upload' },
 ] as const;
 
+/** The narrowest window in which the Japanese headline fits on one line at its full size. */
+const HEADLINE_WINDOW_WIDTH = 388;
+
 interface SignInScreenProps {
   database: Database;
   isSessionExpired: boolean;
@@ -34,6 +37,7 @@ export function SignInScreen({ database, isSessionExpired }: SignInScreenProps):
   const { t } = useTranslation();
   const { tokenStore, signInRedirectUri } = useAppServices();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < HEADLINE_WINDOW_WIDTH;
   const [isLinking, setIsLinking] = useState(false);
 
   async function linkAccount(): Promise<void> {
@@ -54,7 +58,7 @@ export function SignInScreen({ database, isSessionExpired }: SignInScreenProps):
           {isSessionExpired && (
             <Banner variant="warning" icon="lock-clock" message={t('auth.sessionExpired')} />
           )}
-          <AppText role="heading" variant="headline" color="primary">
+          <AppText role="heading" variant={isNarrow ? 'heading' : 'headline'} color="primary">
             {t('auth.headline')}
           </AppText>
           {BENEFITS.map(({ name, icon }) => (
