@@ -1,4 +1,5 @@
-// Replaces SQLite, random bytes, the socket and HTTP, and resets them before each test.
+// Replaces the app configuration, SQLite, random bytes, the socket and HTTP for every test.
+import { notifyManager } from '@tanstack/react-query';
 import axios from 'axios';
 
 import { fakeApi } from './api/fakeApi';
@@ -6,11 +7,24 @@ import { deleteAllRows } from './expoSqliteMock';
 import { setOnline } from './network';
 import { sockets } from './socketMock';
 
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: { scheme: 'reshipa', version: '1.0.0', extra: { apiUrl: 'https://api.test' } },
+  },
+}));
 jest.mock('expo-crypto', () => jest.requireActual('./expoCryptoMock'));
 jest.mock('expo-sqlite', () => jest.requireActual('./expoSqliteMock'));
 jest.mock('socket.io-client', () => jest.requireActual('./socketMock'));
 
 axios.defaults.adapter = fakeApi.adapter;
+
+// React Query notifies components from a timer, which is outside any test's `act`.
+notifyManager.setNotifyFunction((notify) =>
+  jest.requireActual('@testing-library/react-native').act(notify),
+);
 
 beforeEach(() => {
   fakeApi.reset();

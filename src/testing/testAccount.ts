@@ -2,6 +2,7 @@ import type { Account, Session } from '@/features/auth/domain/session';
 import { createReceiptCommands } from '@/features/receipts/data/receiptCommands';
 import type { Receipt, RemoteReceipt } from '@/features/receipts/domain/receipt';
 import { createSyncContext } from '@/features/sync/data/syncContext';
+import { processUploadQueue } from '@/features/sync/data/uploadQueue';
 
 import { fakeApi } from './api/fakeApi';
 import { createMemoryImageFiles } from './memoryImageFiles';
@@ -77,6 +78,8 @@ export function createTestAccount({
     commands: createReceiptCommands(sync),
     addReceipt,
     addRemoteReceipt,
+    /** Makes one attempt for each due receipt, where no `AccountProvider` runs the queue. */
+    processQueue: () => processUploadQueue(sync, new AbortController().signal),
     findReceipt: (id: string) => sync.queries.findReceipt(id),
   };
 }

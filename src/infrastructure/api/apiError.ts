@@ -9,6 +9,8 @@ const CODES_BY_SERVER_CODE: Partial<Record<string, ErrorCode>> = {
   receipt_imported: 'receipt_imported',
   receipt_deleted: 'receipt_deleted',
   image_not_found: 'image_not_found',
+  image_invalid: 'upload_refused',
+  image_too_large: 'upload_refused',
   media_unavailable: 'upload_refused',
 };
 

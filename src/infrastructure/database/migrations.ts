@@ -48,8 +48,11 @@ const INITIAL_SCHEMA = `
   -- The trailing columns let filters and totals run on an index without reading the rows.
   CREATE INDEX receipts_by_creation
     ON receipts (account_id, created_at, id, status, receipt_date, amount_yen, search_text);
-  CREATE INDEX receipts_by_date ON receipts (account_id, receipt_date, amount_yen, status);
+  CREATE INDEX receipts_by_date
+    ON receipts (account_id, receipt_date, amount_yen, status, search_text, created_at, id);
   CREATE INDEX receipts_by_status ON receipts (account_id, status, created_at);
+  CREATE INDEX receipts_by_month
+    ON receipts (account_id, substr(receipt_date, 1, 7), amount_yen, status, search_text);
 
   -- Imported receipts that the user removed from this device; the changes feed skips them.
   CREATE TABLE receipt_tombstones (

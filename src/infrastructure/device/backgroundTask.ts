@@ -6,6 +6,7 @@ import {
   registerTaskAsync,
 } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 export interface BackgroundTask {
   /** Asks the system to run the task periodically, also while the app is closed. */
@@ -22,14 +23,15 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 export function defineBackgroundTask(runTask: (signal: AbortSignal) => Promise<void>): void {
   defineTask(TASK_NAME, async () => {
     const controller = new AbortController();
-    const subscription = addExpirationListener(() => controller.abort());
+    const subscription =
+      Platform.OS === 'ios' ? addExpirationListener(() => controller.abort()) : null;
     try {
       await runTask(controller.signal);
       return BackgroundTaskResult.Success;
     } catch {
       return BackgroundTaskResult.Failed;
     } finally {
-      subscription.remove();
+      subscription?.remove();
     }
   });
 }

@@ -32,6 +32,14 @@ function getFile(fileName: string): File {
   return new File(getDirectory(), fileName);
 }
 
+function writeBytes(file: File, bytes: Uint8Array): void {
+  file.write(bytes);
+  // On a nearly full disk, Android stores part of the bytes and reports no error.
+  if (file.size !== bytes.length) {
+    throw new Error(`file size must be ${bytes.length} bytes, got ${file.size}`);
+  }
+}
+
 function isStorageLow(): boolean {
   return Paths.availableDiskSpace < LOW_DISK_SPACE_BYTES;
 }
@@ -43,7 +51,7 @@ export const deviceImageFiles: ImageFiles = {
       if (typeof source === 'string') {
         await new File(source).copy(getFile(fileName));
       } else {
-        getFile(fileName).write(source);
+        writeBytes(getFile(fileName), source);
       }
     } catch (error) {
       // iOS localises the message of the native error, so the free space identifies the cause.

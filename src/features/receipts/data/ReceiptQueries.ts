@@ -12,6 +12,7 @@ import { normalizeSearchText } from '../domain/searchText';
 
 export const PAGE_SIZE = 50;
 const MAX_PAYEE_SUGGESTIONS = 5;
+const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
 
 export type PageCursor = Pick<ReceiptSummary, 'createdAt' | 'id'>;
 export type DuplicateCriteria = { id: string } & Pick<DraftValues, 'amountYen' | 'receiptDate'>;
@@ -42,9 +43,14 @@ export class ReceiptQueries {
       clauses.push({ sql: '(created_at, id) < (?, ?)', params: [cursor.createdAt, cursor.id] });
     }
     const { sql, params } = joinClauses(clauses);
+    // SQLite does not know that unsent receipts are few, and would scan every receipt.
+    const table =
+      filter.status === 'unsent' ? 'receipts INDEXED BY receipts_by_status' : 'receipts';
+    // The subquery sorts index entries, so only the rows of the page are read.
     const rows = await this.database.getAll<SummaryRow>(
-      `SELECT ${SUMMARY_COLUMNS} FROM receipts WHERE ${sql}
-       ORDER BY created_at DESC, id DESC LIMIT ${PAGE_SIZE}`,
+      `SELECT ${SUMMARY_COLUMNS} FROM receipts WHERE rowid IN (
+         SELECT rowid FROM ${table} WHERE ${sql} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}
+       ) ${NEWEST_FIRST}`,
       params,
     );
     return rows.map(parseSummaryRow);
@@ -67,7 +73,7 @@ export class ReceiptQueries {
     const months = await this.database.getAll<MonthTotals>(
       `SELECT substr(receipt_date, 1, 7) AS month, count(*) AS count,
          coalesce(sum(amount_yen), 0) AS totalYen
-       FROM receipts WHERE ${sql} AND receipt_date IS NOT NULL
+       FROM receipts WHERE ${sql} AND month IS NOT NULL
        GROUP BY month ORDER BY month DESC`,
       params,
     );

@@ -1,3 +1,4 @@
+import { clamp } from '@/features/crop/domain/geometry';
 import type { ApiClient } from '@/infrastructure/api/apiClient';
 import { ApiError } from '@/infrastructure/api/apiError';
 import {
@@ -36,6 +37,12 @@ function parseRecord(record: ReceiptRecord): RemoteReceipt {
   };
 }
 
+/** The server refuses a coordinate that a rounding error has moved just outside 0–1. */
+function clampCoordinates<Coordinates extends object>(coordinates: Coordinates): Coordinates {
+  const entries = Object.entries(coordinates).map(([key, value]) => [key, clamp(value, 0, 1)]);
+  return Object.fromEntries(entries);
+}
+
 function createMutation(receipt: Receipt): ReceiptMutation {
   const { amountYen, receiptDate, payee, remoteImageId: imageId } = receipt;
   const mutationId = receipt.pendingMutationIds.at(-1);
@@ -49,8 +56,12 @@ function createMutation(receipt: Receipt): ReceiptMutation {
     amountYen,
     receiptDate,
     payee,
-    corners: receipt.corners,
-    fieldReads: receipt.fieldReads.map((fieldRead) => ({ ...fieldRead, id: createId() })),
+    corners: receipt.corners.map(clampCoordinates),
+    fieldReads: receipt.fieldReads.map((fieldRead) => ({
+      ...fieldRead,
+      id: createId(),
+      region: clampCoordinates(fieldRead.region),
+    })),
     createdAt: receipt.createdAt,
   };
 }

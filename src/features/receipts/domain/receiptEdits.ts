@@ -39,13 +39,19 @@ export function applyFieldEdit(receipt: Receipt, edit: FieldEdit): Receipt {
   };
 }
 
-/** Fills only the rows that are still empty: a late result never replaces what the user typed. */
+/** A read may fill an empty row, or restore the region of an equal value after a re-crop. */
+function acceptsAutoRead(receipt: Receipt, { field, value }: FieldEdit): boolean {
+  const storedValue = receipt[VALUE_KEYS[field]];
+  return !receipt.typedTexts[field] && (storedValue === null || storedValue === value);
+}
+
+/** A late result never replaces what the user typed. */
 export function applyAutoRead(receipt: Receipt, result: AutoReadResult): Receipt {
   if (!isEditable(receipt)) {
     return receipt;
   }
   const filledReceipt = result.edits
-    .filter(({ field }) => receipt[VALUE_KEYS[field]] === null && !receipt.typedTexts[field])
+    .filter((edit) => acceptsAutoRead(receipt, edit))
     .reduce(applyFieldEdit, receipt);
   return { ...filledReceipt, hasAutoRead: true, registrationNumber: result.registrationNumber };
 }

@@ -7,7 +7,7 @@ import { API_URL } from '@/infrastructure/config/environment';
 import { pullChanges } from './refreshReceipts';
 import type { SyncContext } from './syncContext';
 
-export const STATUS_EVENT = 'receipt_statuses';
+const STATUS_EVENT = 'receipt_statuses';
 
 /**
  * Keeps a socket open while the app is in the foreground and online, and pulls the changes feed

@@ -70,8 +70,7 @@ export function mergeRemoteReceipt(local: Receipt | null, remote: RemoteReceipt)
       : local.unappliedEdits;
     return markImported({ ...copyRemoteContent(local, remote), unappliedEdits });
   }
-  const isStale = local.status === 'imported' || remote.revision < (local.remote?.revision ?? 0);
-  if (isStale) {
+  if (local.status === 'imported') {
     return local;
   }
   const isLatestConfirmation =
@@ -85,7 +84,11 @@ export function mergeRemoteReceipt(local: Receipt | null, remote: RemoteReceipt)
 
 /** Unsent edits outlive a deletion on another device: sending them then offers "send as new". */
 export function mergeRemoteDeletion(local: Receipt | null): Receipt | null {
-  return local && isUnsent(local.status) ? { ...local, remote: null } : null;
+  if (!local || !isUnsent(local.status)) {
+    return null;
+  }
+  const errorCode = local.status === 'failed' ? 'receipt_deleted' : null;
+  return { ...local, remote: null, errorCode };
 }
 
 /** Returns the receipt as the server has it, or `null` if no server record is known. */
