@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { useTheme } from '@/infrastructure/theme/ThemeProvider';
-import { SPACING } from '@/infrastructure/theme/tokens';
+import { RADIUS, SPACING } from '@/infrastructure/theme/tokens';
 import { useIsTablet } from '@/infrastructure/theme/useIsTablet';
 
 interface ReadLayoutProps {
