@@ -20,6 +20,7 @@ function createProject(platform, testMatch) {
     setupFilesAfterEnv: [
       '<rootDir>/src/testing/setupJest.ts',
       '<rootDir>/src/testing/setupDataLayer.ts',
+      '<rootDir>/src/testing/setupDatePicker.ts',
       '<rootDir>/src/testing/images/setupImages.ts',
     ],
     transformIgnorePatterns: [
