@@ -1,5 +1,6 @@
 """Validation and decoding of uploaded images."""
 
+import struct
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from io import BytesIO
@@ -9,6 +10,8 @@ from PIL import Image, ImageOps
 from reshipa.errors import ApiError, ErrorCode
 
 MAX_PIXEL_COUNT = 4096 * 4096
+# Pillow reports corrupt chunks and EXIF data with whichever exception its parser meets.
+DECODING_ERRORS = (LookupError, OSError, SyntaxError, TypeError, ValueError, struct.error)
 
 
 def decode_image(content: bytes) -> Image.Image:
@@ -38,6 +41,6 @@ def open_image(content: bytes, formats: Sequence[str]) -> Iterator[Image.Image]:
             yield image
     except Image.DecompressionBombError as error:
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, size_message) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except DECODING_ERRORS as error:
         message = f"image must be a complete {' or '.join(formats)} file"
         raise ApiError(ErrorCode.IMAGE_INVALID, message) from error

@@ -29,6 +29,16 @@ def test_decode_image_applies_the_exif_orientation():
     assert decode_image(create_image(size=(40, 60), exif=exif)).size == (60, 40)
 
 
+def test_decode_image_rejects_corrupt_exif():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "text"})
+    # The text tag becomes a tag that must hold a number.
+    text_tag, number_tag = ExifTags.Base.Make.to_bytes(2), ExifTags.Base.ImageWidth.to_bytes(2)
+
+    with pytest.raises(ApiError, match="must be a complete"):
+        decode_image(create_image(exif=exif.tobytes().replace(text_tag, number_tag)))
+
+
 def test_decode_image_accepts_png():
     assert decode_image(create_image("red", image_format="PNG")).getpixel((0, 0)) == (255, 0, 0)
 

@@ -12,6 +12,9 @@ from reshipa.errors import ApiError, ErrorCode
 
 
 def init_login_manager(app: Flask) -> None:
+    # Flask-Login ignores the bearer token if this cookie is present, and another site on the
+    # same domain can set the default name.
+    app.config["REMEMBER_COOKIE_NAME"] = "reshipa_unused"
     login_manager = LoginManager(app)
     login_manager.session_protection = None
     login_manager.request_loader(load_session)
