@@ -1,0 +1,18 @@
+import { AppError } from '@/features/sync/domain/appError';
+import { createTranslator } from '@/infrastructure/localization/translator';
+
+import { getErrorMessage } from './errorMessages';
+
+it('translates the code of an AppError', () => {
+  const error = new AppError('network_error', 'connection refused');
+
+  expect(getErrorMessage(error, createTranslator('ja'))).toBe('サーバーに接続できませんでした。');
+});
+
+it('hides the message of any other error', () => {
+  const error = new Error('SQLITE_BUSY');
+
+  expect(getErrorMessage(error, createTranslator('en'))).toBe(
+    'Something went wrong. Please try again.',
+  );
+});
