@@ -13,7 +13,7 @@ import argparse
 import os
 import signal
 import sys
-import threading
+import time
 
 from dev.servers import run_dev_servers
 from dev.settings import load_settings
@@ -28,16 +28,19 @@ def main() -> None:
     # Authlib refuses plain HTTP on any address but loopback.
     os.environ["AUTHLIB_INSECURE_TRANSPORT"] = "1"
 
-    stop_event = threading.Event()
+    # The handler raises nothing, so that a second signal cannot interrupt the clean-up.
+    received_signals: list[int] = []
     for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: stop_event.set())
+        signal.signal(signal_number, lambda number, _: received_signals.append(number))
 
     try:
         settings = load_settings(os.environ)
         with run_dev_servers(settings, OcrReader()):
             print(f"API:             {settings.api_url}")
             print(f"Expense service: {settings.expense_service_url}", flush=True)
-            stop_event.wait()
+            # A wait without a timeout misses a signal that arrives just before it blocks.
+            while not received_signals:
+                time.sleep(0.2)
     except ConfigError as error:
         sys.exit(str(error))
 

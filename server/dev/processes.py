@@ -29,8 +29,10 @@ def run_process(
                 process.kill()
 
 
-def run_celery_worker(config: Config) -> AbstractContextManager[subprocess.Popen[bytes]]:
-    arguments = ["--app=reshipa.worker", "--quiet", "worker", "--concurrency=1"]
+def run_celery_worker(
+    config: Config, *options: str
+) -> AbstractContextManager[subprocess.Popen[bytes]]:
+    arguments = ["--app=reshipa.worker", "--quiet", "worker", "--concurrency=1", *options]
     return run_process([sys.executable, "-m", "celery", *arguments], create_environment(config))
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
-from dataclasses import replace
+from dataclasses import dataclass, replace
 
 from flask import Flask
 from flask_cors import CORS
@@ -22,8 +22,14 @@ from reshipa.config import Config
 from reshipa.reader.types import Reader
 
 
+@dataclass(frozen=True)
+class DevApps:
+    api: Flask
+    expense_service: Flask
+
+
 @contextmanager
-def run_dev_servers(settings: DevSettings, reader: Reader) -> Iterator[None]:
+def run_dev_servers(settings: DevSettings, reader: Reader) -> Iterator[DevApps]:
     """Serve the API, the stand-in expense service and the mailbox until the block exits."""
     prepare_database(settings.database_url)
     with ExitStack() as stack:
@@ -45,7 +51,7 @@ def run_dev_servers(settings: DevSettings, reader: Reader) -> Iterator[None]:
             stack.enter_context(serve_http(expense_service, address, settings.expense_service_port))
         for address in settings.bind_addresses:
             stack.enter_context(serve_http(api, address, settings.api_port))
-        yield
+        yield DevApps(api, expense_service)
 
 
 def create_dev_api(
