@@ -18,6 +18,8 @@ beforeEach(async () => {
   queuedId = (await account.addReceipt({ status: 'queued' })).id;
 });
 
+afterEach(() => jest.useRealTimers());
+
 function runTask() {
   return sendInBackground(account, new AbortController().signal);
 }
@@ -32,6 +34,15 @@ test('sends a receipt once while the foreground queue runs too', async () => {
   await Promise.all([runTask(), account.processQueue()]);
 
   expect(fakeApi.getRequests('PUT /receipts/{id}')).toHaveLength(1);
+});
+
+test('makes one retry and leaves the others to later runs', async () => {
+  jest.useFakeTimers();
+  fakeApi.overrideRoute('*', () => 'networkError');
+
+  await Promise.all([runTask(), jest.advanceTimersByTimeAsync(60_000)]);
+
+  expect(fakeApi.requests).toHaveLength(2);
 });
 
 test('sends nothing while signed out', async () => {

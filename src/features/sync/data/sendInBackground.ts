@@ -5,8 +5,9 @@ import type { AppServices } from '@/infrastructure/device/AppServices';
 
 import { createSyncContext } from './syncContext';
 import { processUploadQueue } from './uploadQueue';
+import { RETRY_DELAYS_MS } from '../domain/sendAttempt';
 
-/** The body of the background task. A receipt in backoff waits for the next run. */
+/** The body of the background task. */
 export async function sendInBackground(
   { tokenStore, imageFiles }: Pick<AppServices, 'tokenStore' | 'imageFiles'>,
   signal: AbortSignal,
@@ -19,5 +20,11 @@ export async function sendInBackground(
   await refreshNetworkState();
   const { account, token } = session;
   const context = createSyncContext({ database, imageFiles, accountId: account.id, token });
-  await processUploadQueue(context, signal);
+  const delayMs = await processUploadQueue(context, signal);
+  // A request that was in flight when iOS suspended the app fails as this task wakes it, so the
+  // first retry belongs to this run. Later retries wait for the next run and a better network.
+  if (delayMs !== null && delayMs <= RETRY_DELAYS_MS[0]) {
+    await new Promise((resolve) => setTimeout(resolve, RETRY_DELAYS_MS[0]));
+    await processUploadQueue(context, signal);
+  }
 }

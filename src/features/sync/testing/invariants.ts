@@ -35,12 +35,13 @@ function assertWritesAreIntended({ versions }: SyncModel, { serverWrites }: Sync
   }
 }
 
-function assertOneRecordPerReceipt({ deletionRequestIds }: SyncModel) {
+function assertOneRecordPerReceipt({ deletionRequestIds, completedDeletionIds }: SyncModel) {
   for (const accountId of ACCOUNT_IDS) {
     const { records, deletedIds } = fakeApi.getServer(accountId);
     const payees = new Set([...records.values()].map(({ payee }) => payee));
     assert(payees.size === records.size, `${accountId} has a duplicate record`);
     deletedIds.forEach((id) => assert(deletionRequestIds.has(id), `no user deleted ${id}`));
+    completedDeletionIds.forEach((id) => assert(!records.has(id), `${id} outlived its deletion`));
   }
 }
 
@@ -56,7 +57,10 @@ function formatReceipts(receipts: Pick<ReceiptSummary, 'id' | 'status' | 'amount
 }
 
 /** This holds once the device has sent and refreshed over a network without faults. */
-export async function assertConvergence({ localDeletions }: SyncModel, device: SimulatedDevice) {
+export async function assertConvergence(
+  { localDeletions, versions }: SyncModel,
+  device: SimulatedDevice,
+) {
   const receipts = await device.sync.queries.listPage(ALL_RECEIPTS, null);
   const editableReceipts = receipts.filter(({ status }) => ['draft', 'failed'].includes(status));
   const otherReceipts = receipts.filter((receipt) => !editableReceipts.includes(receipt));
@@ -66,6 +70,9 @@ export async function assertConvergence({ localDeletions }: SyncModel, device: S
   expect(formatReceipts(otherReceipts)).toEqual(
     formatReceipts(records.filter(({ id }) => !excludedIds.includes(id))),
   );
+  for (const { amountYen } of receipts) {
+    expect(versions.get(amountYen!)?.accountId).toBe(device.accountId);
+  }
 
   await deleteOrphanedImages(device.database, device.storedImages);
   expect(await device.storedImages.listFileNames()).toEqual(

@@ -26,6 +26,8 @@ export interface Version {
 export interface SyncModel {
   versions: Map<number, Version>;
   deletionRequestIds: Set<string>;
+  /** The app told the user that these are deleted. */
+  completedDeletionIds: Set<string>;
   resentIds: Set<string>;
   localDeletions: { device: SimulatedDevice; id: string }[];
 }
@@ -47,6 +49,7 @@ export function createModel(): SyncModel {
   return {
     versions: new Map(),
     deletionRequestIds: new Set(),
+    completedDeletionIds: new Set(),
     resentIds: new Set(),
     localDeletions: [],
   };

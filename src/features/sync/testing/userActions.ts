@@ -138,7 +138,10 @@ export const USER_ACTIONS = {
       version.isWithdrawn ||= version.device === device;
       device.deletingIds.add(id);
       runInBackground(
-        device.commands.deleteReceipt(id).finally(() => device.deletingIds.delete(id)),
+        device.commands
+          .deleteReceipt(id)
+          .then(() => model.completedDeletionIds.add(id))
+          .finally(() => device.deletingIds.delete(id)),
       );
     },
   ),
