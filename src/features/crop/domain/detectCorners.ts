@@ -1,37 +1,78 @@
 'worklet';
 
-import { type Corners, type Point, validateCorners } from './geometry';
+import { type Candidate, findCandidates } from './detection/candidates';
+import { enclosePrint } from './detection/enclosePrint';
+import { collectEvidence, type Evidence } from './detection/evidence';
+import { measureMaterial } from './detection/interiorFeatures';
+import { refineOutline } from './detection/refineOutline';
+import { scoreCandidate } from './detection/scoreCandidate';
+import { createWorkingImage } from './detection/workingImage';
+import {
+  clamp,
+  type Corners,
+  FULL_FRAME_CORNERS,
+  getDistance,
+  isConvexClockwise,
+  mapCorners,
+  type Quadrilateral,
+  shiftCorners,
+} from './geometry';
 import type { RgbaImage } from './image';
 
-const SAMPLE_STRIDE_PX = 4;
-
-function findBrightPoints({ data, width, height }: RgbaImage): Point[] {
-  const samples: (Point & { value: number })[] = [];
-  for (let y = 0; y < height; y += SAMPLE_STRIDE_PX) {
-    for (let x = 0; x < width; x += SAMPLE_STRIDE_PX) {
-      samples.push({ x: x / width, y: y / height, value: data[(y * width + x) * 4 + 2] ?? 0 });
-    }
-  }
-  const mean = samples.reduce((sum, { value }) => sum + value, 0) / samples.length;
-  return samples.filter(({ value }) => value > mean + 30);
+export interface PaperDetection {
+  corners: Corners;
+  /** True when the paper continues outside the photo. False for an already cropped image. */
+  isTruncated: boolean;
 }
 
-function findExtremePoint(points: Point[], directionX: number, directionY: number): Point {
-  const { x, y } = points.reduce((best, point) =>
-    (point.x - best.x) * directionX + (point.y - best.y) * directionY > 0 ? point : best,
-  );
-  return { x, y };
+const MIN_IMAGE_SIDE_PX = 32;
+const MIN_LOG_ODDS = -1;
+/** How far a corner may lie outside the photo, as a fraction of its size, and count as inside. */
+const FRAME_TOLERANCE = 0.015;
+
+function selectCandidate(evidence: Evidence): Candidate | null {
+  const candidates = findCandidates(evidence);
+  const scores = candidates.map((candidate) => scoreCandidate(candidate, evidence));
+  const bestScore = Math.max(...scores);
+  return bestScore >= MIN_LOG_ODDS ? candidates[scores.indexOf(bestScore)] : null;
+}
+
+/** Starts at the side that points most nearly to the right, so that flattening turns the least. */
+function orderFromTopLeft(corners: Quadrilateral): Quadrilateral {
+  const cosines = corners.map((corner, index) => {
+    const next = corners[(index + 1) % 4];
+    return (next.x - corner.x) / getDistance(corner, next);
+  });
+  return shiftCorners(corners, -cosines.indexOf(Math.max(...cosines)));
+}
+
+export function detectPaper(image: RgbaImage): PaperDetection | null {
+  if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE_PX) return null;
+  const evidence = collectEvidence(createWorkingImage(image));
+  const candidate = selectCandidate(evidence);
+  if (!candidate) return null;
+  const isFrameSide = candidate.sides.map(({ isFrame }) => isFrame);
+  if (!isFrameSide.includes(false)) return { corners: FULL_FRAME_CORNERS, isTruncated: false };
+
+  const coarseOutline = mapCorners(candidate.corners, ({ x, y }) => ({
+    x: (x * image.width) / evidence.size.width,
+    y: (y * image.height) / evidence.size.height,
+  }));
+  const paperColor = measureMaterial(evidence.surface, candidate.corners).color;
+  const outline = enclosePrint(image, refineOutline(image, coarseOutline, isFrameSide), paperColor);
+
+  const unclamped = mapCorners(orderFromTopLeft(outline), ({ x, y }) => ({
+    x: x / image.width,
+    y: y / image.height,
+  }));
+  const corners = mapCorners(unclamped, ({ x, y }) => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) }));
+  const isTruncated =
+    isFrameSide.includes(true) ||
+    corners.some((corner, index) => getDistance(corner, unclamped[index]) > FRAME_TOLERANCE);
+  return isConvexClockwise(corners) ? { corners, isTruncated } : null;
 }
 
 /** Returns the paper's corners, or null when no paper is found with enough certainty. */
 export function detectCorners(image: RgbaImage): Corners | null {
-  const points = findBrightPoints(image);
-  if (points.length === 0) return null;
-  const corners: Corners = [
-    findExtremePoint(points, -1, -1),
-    findExtremePoint(points, 1, -1),
-    findExtremePoint(points, 1, 1),
-    findExtremePoint(points, -1, 1),
-  ];
-  return validateCorners(corners) === null ? corners : null;
+  return detectPaper(image)?.corners ?? null;
 }

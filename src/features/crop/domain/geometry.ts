@@ -43,9 +43,12 @@ export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-export function mapCorners(corners: Corners, transform: (point: Point) => Point): Corners {
+export function mapCorners(
+  corners: Corners,
+  transform: (point: Point, index: number) => Point,
+): Corners {
   const [first, second, third, fourth] = corners;
-  return [transform(first), transform(second), transform(third), transform(fourth)];
+  return [transform(first, 0), transform(second, 1), transform(third, 2), transform(fourth, 3)];
 }
 
 /** Positive when the path turns clockwise at `vertex`, with the y axis pointing down. */
@@ -99,4 +102,13 @@ export function rotateCorners(corners: Corners, quarterTurns: number): Corners {
 
 export function toPixelCoordinates(corners: Corners, { width, height }: Size): Quadrilateral {
   return mapCorners(corners, ({ x, y }) => ({ x: x * width, y: y * height }));
+}
+
+/** Bilinear interpolation: `u` runs from left to right and `v` from top to bottom, both 0–1. */
+export function interpolateCorners(corners: Quadrilateral, u: number, v: number): Point {
+  const topX = corners[0].x + u * (corners[1].x - corners[0].x);
+  const topY = corners[0].y + u * (corners[1].y - corners[0].y);
+  const bottomX = corners[3].x + u * (corners[2].x - corners[3].x);
+  const bottomY = corners[3].y + u * (corners[2].y - corners[3].y);
+  return { x: topX + v * (bottomX - topX), y: topY + v * (bottomY - topY) };
 }

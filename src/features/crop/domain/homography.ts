@@ -1,14 +1,22 @@
 'worklet';
 
-import { type Corners, type Point, type Quadrilateral, type Size, toPixelCoordinates } from './geometry';
+import {
+  type Corners,
+  type Point,
+  type Quadrilateral,
+  type Size,
+  toPixelCoordinates,
+} from './geometry';
 
 /** A 3×3 projective matrix in row-major order, which is also Skia's layout. */
 export type Homography = [number, number, number, number, number, number, number, number, number];
 
-export function applyHomography(homography: Homography, { x, y }: Point): Point {
-  const [a, b, c, d, e, f, g, h, i] = homography;
-  const w = g * x + h * y + i;
-  return { x: (a * x + b * y + c) / w, y: (d * x + e * y + f) / w };
+export function applyHomography(matrix: Homography, { x, y }: Point): Point {
+  const w = matrix[6] * x + matrix[7] * y + matrix[8];
+  return {
+    x: (matrix[0] * x + matrix[1] * y + matrix[2]) / w,
+    y: (matrix[3] * x + matrix[4] * y + matrix[5]) / w,
+  };
 }
 
 /** Maps (0, 0), (1, 0), (1, 1) and (0, 1) to the four corners of `quadrilateral`. */

@@ -1,0 +1,34 @@
+'worklet';
+
+import { getDistance, getSignedArea, interpolateCorners, type Quadrilateral } from '../geometry';
+import type { Evidence } from './evidence';
+import { getCosine, getSides, getSine } from './line';
+
+const MIN_CANDIDATE_AREA_FRACTION = 0.03;
+const LOG_AREA_BONUS = 0.15;
+const DISTORTION_PENALTY = 2;
+const OFF_CENTER_PENALTY = 1;
+
+/** 0 for a rectangle. Shear counts in full; mild convergence, as from a tilted camera, hardly. */
+export function measureDistortion(corners: Quadrilateral): number {
+  const [top, right, bottom, left] = getSides(corners);
+  const shear =
+    getCosine(top, right) -
+    getCosine(right, bottom) +
+    getCosine(bottom, left) -
+    getCosine(left, top);
+  return Math.abs(shear) / 4 + getSine(top, bottom) ** 2 + getSine(left, right) ** 2;
+}
+
+/** Penalizes outlines that are small, distorted or far from the print. */
+export function getShapePenalty(corners: Quadrilateral, { size, print }: Evidence): number {
+  const area = Math.abs(getSignedArea(corners));
+  const areaFraction = area / (size.width * size.height);
+  if (areaFraction < MIN_CANDIDATE_AREA_FRACTION) return Infinity;
+  const centerOffset = getDistance(interpolateCorners(corners, 0.5, 0.5), print.center);
+  return (
+    DISTORTION_PENALTY * measureDistortion(corners) +
+    (OFF_CENTER_PENALTY * centerOffset) / Math.sqrt(area) -
+    LOG_AREA_BONUS * Math.log(areaFraction)
+  );
+}

@@ -1,0 +1,66 @@
+'worklet';
+
+import { getDistance, type Point } from '../geometry';
+import type { RgbaImage } from '../image';
+import { createLine, getPoint, type WeightedPoint } from './line';
+import { scoreBoundaryOffsets } from './sideProfile';
+
+const POINT_COUNT = 40;
+const MAX_SLOPE = 0.3;
+const BEND_PENALTY = 0.5;
+const MAX_OFFSET_PENALTY = 0.1;
+
+/** Picks one index per row, maximizing the scores minus a penalty for each shift (Viterbi). */
+export function findBestPath(rows: number[][], maxShift: number, shiftPenalty: number): number[] {
+  const predecessors: number[][] = [];
+  let totals = rows[0];
+  for (const row of rows.slice(1)) {
+    const nextTotals: number[] = [];
+    const rowPredecessors: number[] = [];
+    for (let index = 0; index < row.length; index++) {
+      let bestTotal = -Infinity;
+      let bestPrevious = index;
+      const last = Math.min(row.length - 1, index + maxShift);
+      for (let previous = Math.max(0, index - maxShift); previous <= last; previous++) {
+        const total = totals[previous] - shiftPenalty * Math.abs(index - previous);
+        if (total <= bestTotal) continue;
+        bestTotal = total;
+        bestPrevious = previous;
+      }
+      nextTotals.push(bestTotal + row[index]);
+      rowPredecessors.push(bestPrevious);
+    }
+    totals = nextTotals;
+    predecessors.push(rowPredecessors);
+  }
+
+  const path = [totals.indexOf(Math.max(...totals))];
+  for (const rowPredecessors of predecessors.reverse()) path.unshift(rowPredecessors[path[0]]);
+  return path;
+}
+
+/** Follows the paper's boundary within `radius` pixels of the side from `start` to `end`. */
+export function traceSide(
+  image: RgbaImage,
+  start: Point,
+  end: Point,
+  radius: number,
+): WeightedPoint[] {
+  const side = createLine(start, end);
+  const spacing = getDistance(start, end) / POINT_COUNT;
+  const rows = Array.from({ length: POINT_COUNT }, (_, index) =>
+    scoreBoundaryOffsets(image, side, (index + 0.5) * spacing, radius).map(
+      (score, offsetIndex) => score * (1 - MAX_OFFSET_PENALTY * Math.abs(offsetIndex / radius - 1)),
+    ),
+  );
+  const meanPeak = rows.reduce((sum, row) => sum + Math.max(...row), 0) / POINT_COUNT;
+  const path = findBestPath(
+    rows,
+    Math.ceil(MAX_SLOPE * spacing),
+    (BEND_PENALTY * meanPeak) / spacing,
+  );
+  return path.map((offsetIndex, index) => {
+    const { x, y } = getPoint(side, (index + 0.5) * spacing, radius - offsetIndex);
+    return { x, y, weight: rows[index][offsetIndex] + Number.EPSILON };
+  });
+}
