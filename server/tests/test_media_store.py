@@ -19,10 +19,10 @@ def test_another_store_on_the_directory_loads_the_image(media_store, tmp_path):
 
 
 def test_failed_write_leaves_no_file(media_store, tmp_path):
-    media_store.save_image(IMAGE_ID, b"content")
-    media_store.delete_image(IMAGE_ID)
-
-    with patch("os.fsync", side_effect=OSError("disk full")), pytest.raises(OSError, match="full"):
+    with (
+        patch("pathlib.Path.replace", side_effect=OSError("disk full")),
+        pytest.raises(OSError, match="full"),
+    ):
         media_store.save_image(IMAGE_ID, b"content")
 
     assert list(tmp_path.rglob("*.*")) == []

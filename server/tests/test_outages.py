@@ -2,9 +2,10 @@ import pytest
 from sqlalchemy import func, select
 
 from dev.network import LOOPBACK_ADDRESS, find_free_port
+from reshipa.auth.models import Account
 from reshipa.support.models import SupportRequest
 from tests.helpers.clients import AppClient, IntegrationClient, get_error, sign_in
-from tests.helpers.factories import create_support_request
+from tests.helpers.factories import create_id, create_support_request
 from tests.helpers.redis_server import RedisServer
 
 
@@ -55,5 +56,14 @@ def test_health_returns_503_without_the_database(app_without_database):
 
 def test_session_gets_503_and_not_401_without_the_database(member, app_without_database):
     response = AppClient(app_without_database, member.token).get("/receipts")
+
+    assert get_error(response) == (503, "database_unavailable")
+
+
+def test_write_times_out_behind_a_stalled_transaction(member, engine):
+    with engine.connect().execution_options(isolation_level="READ COMMITTED") as connection:
+        connection.execute(select(Account).with_for_update())
+
+        response = member.delete_receipt(create_id())
 
     assert get_error(response) == (503, "database_unavailable")

@@ -52,6 +52,21 @@ def test_request_over_the_rate_returns_429_with_retry_after(create_test_app):
     assert int(response.headers["Retry-After"]) == pytest.approx(3600, abs=120)
 
 
+@pytest.mark.parametrize(
+    ("setting_name", "path"),
+    [
+        ("read_rate_limit", "/read/fields"),
+        ("support_rate_limit", "/feedback"),
+        ("integration_rate_limit", "/integration/users/member-1/imports"),
+    ],
+)
+def test_setting_limits_its_routes(create_test_app, setting_name, path):
+    member = sign_in(create_test_app(**{setting_name: "1/hour"}))
+    member.post(path)
+
+    assert member.post(path).status_code == 429
+
+
 def test_accounts_at_one_address_have_separate_limits(create_test_app):
     app = create_test_app(receipts_rate_limit="1/hour")
     list_response_statuses(sign_in(app, "member-1"), 2)
