@@ -29,8 +29,12 @@ export function ImageViewport({
   const { frame, viewport, updateViewport } = imageZoom;
   const [isLoaded, setIsLoaded] = useState(false);
   const transformStyle = useAnimatedStyle(() => {
-    const { x, y, width } = frame.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: width / LAYOUT_WIDTH }] };
+    const { x, y, width, height } = frame.get();
+    const scale = width / LAYOUT_WIDTH;
+    // The view scales about its centre.
+    const translateX = x + (width - LAYOUT_WIDTH) / 2;
+    const translateY = y + (height - height / scale) / 2;
+    return { transform: [{ translateX }, { translateY }, { scale }] };
   });
   return (
     <GestureDetector gesture={gesture}>
@@ -74,6 +78,6 @@ export function ImageViewport({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  content: { position: 'absolute', width: LAYOUT_WIDTH, transformOrigin: 'left top' },
+  content: { position: 'absolute', width: LAYOUT_WIDTH },
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

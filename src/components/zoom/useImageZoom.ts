@@ -35,7 +35,7 @@ export interface ImageZoom {
 
 /** The zoom state of one `ImageViewport`. */
 export function useImageZoom(): ImageZoom {
-  const [viewport, setViewport] = useState<Viewport>({ width: 0, height: 0, imageAspectRatio: 1 });
+  const [viewport, setViewport] = useState<Viewport>({ width: 1, height: 1, imageAspectRatio: 1 });
   const [settledZoom, setSettledZoom] = useState(FIT_ZOOM);
   const zoom = useSharedValue(FIT_ZOOM);
   const frame = useDerivedValue(() => getImageFrame(zoom.get(), viewport));

@@ -23,6 +23,8 @@ export const FIT_ZOOM: Zoom = { imageWidth: 0, centerX: 0.5, centerY: 0.5 };
 const IMAGE_MARGIN = 4;
 const MAX_VIEWPORT_WIDTHS = 4;
 const MIN_ZOOM_STEP = 1.25;
+/** A drag that starts nearer to the side of the screen is Android's Back gesture. */
+const BACK_GESTURE_INSET = 24;
 
 function getFitWidth({ width, height, imageAspectRatio }: Viewport): number {
   'worklet';
@@ -98,6 +100,6 @@ export function getScrollableAxes(frame: Frame, viewport: Viewport): { x: boolea
 /** Fills the viewport's width, or doubles an image that already nearly does. */
 export function getEnlargedWidth(viewport: Viewport): number {
   const fitWidth = getFitWidth(viewport);
-  const fullWidth = viewport.width - 2 * IMAGE_MARGIN;
+  const fullWidth = viewport.width - 2 * BACK_GESTURE_INSET;
   return fullWidth >= MIN_ZOOM_STEP * fitWidth ? fullWidth : 2 * fitWidth;
 }

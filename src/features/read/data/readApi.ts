@@ -8,7 +8,7 @@ import type { AutoRead } from '../domain/autoRead';
 import { FIELD_NAMES } from '../domain/fields';
 import { toBandRegion, toImageRegion } from '../domain/regions';
 
-export const READ_TIMEOUT_MS = 10_000;
+const READ_TIMEOUT_MS = 10_000;
 
 export interface RegionRequest {
   imageUri: string;

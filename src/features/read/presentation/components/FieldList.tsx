@@ -42,6 +42,7 @@ export function FieldList({ editor, children }: FieldListProps): ReactNode {
     <View style={isTablet ? styles.tabletList : [styles.phoneList, { minHeight }]}>
       <ScrollView
         ref={scrollView}
+        testID="field-list"
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
         keyboardShouldPersistTaps="always"

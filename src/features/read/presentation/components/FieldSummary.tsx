@@ -63,7 +63,9 @@ export function FieldSummary({
           {!hasTrailingBadge && badge}
         </View>
         {content.valueText === '' ? (
-          <AppText color="secondaryText">{content.placeholder}</AppText>
+          <AppText variant="label" weight="semibold" color="secondaryText">
+            {content.placeholder}
+          </AppText>
         ) : (
           <AppText
             variant={isAmount ? 'headline' : 'subtitle'}

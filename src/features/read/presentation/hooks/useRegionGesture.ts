@@ -8,11 +8,13 @@ import { type Frame, getScrollableAxes, toImagePoint } from '@/components/zoom/z
 import { getDistance, type Point } from '@/features/crop/domain/geometry';
 import type { Region } from '@/features/receipts/domain/receipt';
 
-import { createRegion } from '../../domain/regions';
+import { createRegion, getRegionCenter } from '../../domain/regions';
 
 const LONG_PRESS_MS = 400;
 /** A shorter drag, in points, is an unsteady tap. */
 const MIN_BOX_DIAGONAL = 20;
+/** A flatter drag, in points, traces a line of text instead of enclosing it. */
+const MIN_BOX_HEIGHT = 6;
 /** A touch further than this from the image, in points, reads nothing. */
 const IMAGE_HIT_SLOP = 12;
 
@@ -35,8 +37,11 @@ function findRegion({ start, end }: DragBox, frame: Frame): Region | null {
     Math.max(start.y, end.y) >= frame.y - IMAGE_HIT_SLOP &&
     Math.min(start.y, end.y) <= frame.y + frame.height + IMAGE_HIT_SLOP;
   if (!intersectsImage) return null;
+
   const isTap = getDistance(start, end) < MIN_BOX_DIAGONAL;
-  return createRegion(toImagePoint(start, frame), toImagePoint(isTap ? start : end, frame));
+  const region = createRegion(toImagePoint(start, frame), toImagePoint(isTap ? start : end, frame));
+  const center = getRegionCenter(region);
+  return region.h * frame.height < MIN_BOX_HEIGHT ? createRegion(center, center) : region;
 }
 
 function playLongPressHaptic(): void {
@@ -65,6 +70,12 @@ export function useRegionGesture(
   const addDragHandlers = (panGesture: PanGesture): PanGesture =>
     panGesture
       .averageTouches(true)
+      // A second finger starts a pinch, which must not end as a tap or a box.
+      .onTouchesDown(({ numberOfTouches }) => {
+        'worklet';
+        isMultiTouch.set(numberOfTouches > 1);
+        dragBox.set(null);
+      })
       .onChange(({ x, y, changeX, changeY }) => {
         'worklet';
         const box = dragBox.get();
@@ -110,13 +121,6 @@ export function useRegionGesture(
       scheduleOnRN(reportRegion, { start: { x, y }, end: { x, y } }, frame.get());
     });
 
-  // Never activates. It only counts fingers, so that a pinch cannot end as a tap or a box.
-  const touchCounter = Gesture.Manual().onTouchesDown(({ numberOfTouches }) => {
-    'worklet';
-    isMultiTouch.set(numberOfTouches > 1);
-    dragBox.set(null);
-  });
-
   const oneFingerGesture = Gesture.Race(longPressDragGesture, dragGesture, tapGesture);
-  return { gesture: Gesture.Simultaneous(touchCounter, pinchGesture, oneFingerGesture), dragBox };
+  return { gesture: Gesture.Simultaneous(pinchGesture, oneFingerGesture), dragBox };
 }
