@@ -6,6 +6,7 @@ import sys
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import AbstractContextManager, contextmanager
 from dataclasses import asdict
+from typing import TextIO
 
 from reshipa.config import Config
 
@@ -14,11 +15,15 @@ STOP_TIMEOUT_SECONDS = 20
 
 @contextmanager
 def run_process(
-    command: Sequence[str], environment: Mapping[str, str] | None = None
+    command: Sequence[str],
+    environment: Mapping[str, str] | None = None,
+    log_file: TextIO | None = None,
 ) -> Iterator[subprocess.Popen[bytes]]:
-    """Run `command` until the block exits."""
+    """Run `command` until the block exits. Without `log_file` it shares this process's output."""
     # In its own session the child misses Ctrl+C, so it gets exactly one stop signal.
-    with subprocess.Popen(command, env=environment, start_new_session=True) as process:
+    with subprocess.Popen(
+        command, env=environment, stdout=log_file, stderr=log_file, start_new_session=True
+    ) as process:
         try:
             yield process
         finally:
@@ -30,10 +35,12 @@ def run_process(
 
 
 def run_celery_worker(
-    config: Config, *options: str
+    config: Config, log_file: TextIO | None = None
 ) -> AbstractContextManager[subprocess.Popen[bytes]]:
-    arguments = ["--app=reshipa.worker", "--quiet", "worker", "--concurrency=1", *options]
-    return run_process([sys.executable, "-m", "celery", *arguments], create_environment(config))
+    arguments = ["--app=reshipa.worker", "--quiet", "worker", "--concurrency=1", "--without-gossip"]
+    return run_process(
+        [sys.executable, "-m", "celery", *arguments], create_environment(config), log_file
+    )
 
 
 def create_environment(config: Config) -> dict[str, str]:

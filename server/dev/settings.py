@@ -8,10 +8,15 @@ from pathlib import Path
 from urllib.parse import quote
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
-from sqlalchemy.exc import ArgumentError
 
 from dev.network import LOOPBACK_ADDRESS
-from reshipa.config import APP_REDIRECT_URI, Config, ConfigError, parse_database_url
+from reshipa.config import (
+    APP_REDIRECT_URI,
+    Config,
+    ConfigError,
+    parse_database_url,
+    validate_database_url,
+)
 
 DATA_ROOT_DIRECTORY = Path(__file__).parent.parent / ".data"
 
@@ -56,16 +61,6 @@ class DevSettings:
     def list_origins(self, port: int) -> list[str]:
         """Return every origin under which a browser can reach `port` on this computer."""
         return [f"http://{hostname}:{port}" for hostname in ("localhost", *self.bind_addresses)]
-
-
-def validate_database_url(database_url: str) -> None:
-    message = "must have the form postgresql://user@host/database"
-    try:
-        url = parse_database_url(database_url)
-    except (ArgumentError, ValueError) as error:
-        raise ValidationError(message) from error
-    if not url.database:
-        raise ValidationError(message)
 
 
 def validate_bind_address(address: str) -> None:
