@@ -10,7 +10,7 @@ import { applyHomography, getFlatteningHomography } from '@/features/crop/domain
 import { BODY_FONT_SIZE, type Paper } from './papers';
 import type { Sample } from './samples';
 
-export const MAT_EDGE_COLOR = '#272c35';
+export const MAT_EDGE_COLOR = '#353c47';
 const FONT_FAMILIES = '"Noto Sans Mono CJK JP", "Hiragino Sans", "Yu Gothic", sans-serif';
 const INK_COLOR = '#26262a';
 
@@ -83,8 +83,8 @@ function projectPaper(sample: Sample, outline: Quadrilateral): OffscreenCanvas {
 
 function drawMat({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   const context = createContext({ width, height });
-  const light = context.createRadialGradient(0.5, 0.43, 0, 0.5, 0.43, 0.5);
-  light.addColorStop(0, '#4b5563');
+  const light = context.createRadialGradient(0.5, 0.5, 0, 0.5, 0.5, 0.5);
+  light.addColorStop(0, '#56616f');
   light.addColorStop(1, MAT_EDGE_COLOR);
   context.fillStyle = light;
   context.scale(width, height);

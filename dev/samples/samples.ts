@@ -16,9 +16,8 @@ import {
 } from './papers';
 
 interface Pose {
-  /** The width of the paper and the offset of its centre, as fractions of the photo. */
+  /** The width of the paper as a fraction of the width of the photo. */
   width: number;
-  offsetY: number;
   tiltDegrees: number;
   rollDegrees: number;
 }
@@ -45,23 +44,23 @@ export interface Sample {
 export const DEFAULT_PHOTO_SIZE: Size = { width: 1200, height: 2000 };
 /** The focal length of a 26 mm equivalent lens, as a fraction of the long side of the photo. */
 const RELATIVE_FOCAL_LENGTH = 0.75;
-const DEFAULT_POSE: Pose = { width: 0.46, offsetY: -0.065, tiltDegrees: 8, rollDegrees: 2 };
+const DEFAULT_POSE: Pose = { width: 0.64, tiltDegrees: 8, rollDegrees: 2 };
 
 const DEFINITIONS = {
   stationery: { createPaper: createStationeryPaper, pose: DEFAULT_POSE },
   blurred: { createPaper: createStationeryPaper, pose: DEFAULT_POSE, blurRadiusPx: 6 },
   long: {
     createPaper: createLongPaper,
-    pose: { width: 0.34, offsetY: -0.02, tiltDegrees: 4, rollDegrees: -2 },
+    pose: { width: 0.32, tiltDegrees: 4, rollDegrees: -2 },
     photoSize: { width: 1800, height: 3000 },
   },
   landscape: {
     createPaper: createLandscapePaper,
-    pose: { width: 0.7, offsetY: -0.06, tiltDegrees: 14, rollDegrees: -3 },
+    pose: { width: 0.74, tiltDegrees: 14, rollDegrees: -3 },
   },
   taxi: {
     createPaper: createTaxiPaper,
-    pose: { width: 0.44, offsetY: -0.06, tiltDegrees: 18, rollDegrees: -6 },
+    pose: { width: 0.58, tiltDegrees: 18, rollDegrees: -6 },
   },
 } satisfies Record<string, SampleDefinition>;
 
@@ -78,7 +77,7 @@ function projectCorners(paper: Size, pose: Pose, photoSize: Size): Corners {
     const paperX = (corner.x - 0.5) * paper.width * scale;
     const paperY = (corner.y - 0.5) * paper.height * scale;
     const x = paperX * Math.cos(roll) - paperY * Math.sin(roll);
-    const y = paperX * Math.sin(roll) + paperY * Math.cos(roll) + pose.offsetY * photoSize.height;
+    const y = paperX * Math.sin(roll) + paperY * Math.cos(roll);
     const magnification = focalLengthPx / (focalLengthPx - y * Math.sin(tilt));
     return {
       x: 0.5 + (x * magnification) / photoSize.width,

@@ -63,11 +63,13 @@ function BrowserCameraPreview({
       style={{
         position: 'absolute',
         inset: 0,
+        // Centres the sample in the guide; the mat continues around it.
+        padding: '56px 0 164px',
         display: 'flex',
         justifyContent: 'center',
         overflow: 'hidden',
         background: MAT_EDGE_COLOR,
-        filter: isTorchOn ? 'brightness(1.25)' : undefined,
+        filter: isTorchOn ? 'brightness(1.1)' : undefined,
       }}
     >
       {drawing && (

@@ -1,3 +1,5 @@
+import { TextDecoder } from 'node:util';
+
 import {
   AlphaType,
   ColorType,
@@ -7,6 +9,7 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 
+import type { Photo } from '@/features/crop/data/photo';
 import { type Corners, type Size, toPixelCoordinates } from '@/features/crop/domain/geometry';
 
 export const PHOTO_SIZE: Size = { width: 450, height: 600 };
@@ -33,6 +36,8 @@ export function readTestFile(uri: string) {
 
 /** Pass it to `beforeAll` in a test file that takes, crops or decodes a photo. */
 export async function loadSkia() {
+  // CanvasKit needs UTF-16, which Expo's TextDecoder lacks.
+  Object.assign(globalThis, { TextDecoder });
   const initializeCanvasKit = jest.requireActual('canvaskit-wasm/full');
   Object.assign(globalThis.CanvasKit, await initializeCanvasKit());
   Skia.Data.fromURI = async (uri) => Skia.Data.fromBytes(readTestFile(uri));
@@ -92,4 +97,9 @@ export function drawReceiptPhoto() {
       }
     }
   });
+}
+
+export function createTestPhoto(bytes = drawReceiptPhoto()): Photo {
+  const uri = writeTestFile(bytes);
+  return { uri, previewUri: uri, size: getImageSize(bytes) };
 }

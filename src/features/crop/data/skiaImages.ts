@@ -45,9 +45,10 @@ function createSurface({ width, height }: Size): SkSurface {
   return surface;
 }
 
+/** `MipmapMode.Linear` would blend in a level of more than twice the output size, which aliases. */
 function drawResized(canvas: SkCanvas, image: SkImage, size: Size): void {
   canvas.scale(size.width / image.width(), size.height / image.height());
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
 }
 
 export function resizeImage(image: SkImage, size: Size): SkImage {

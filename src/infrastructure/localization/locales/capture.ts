@@ -10,8 +10,8 @@ export const capture = defineMessages({
     zoomFactor: '%{factor}倍ズーム',
     capturing: '撮影しています…',
     importing: '写真を読み込んでいます…',
-    captureFailed: '撮影できませんでした。もう一度お試しください。',
-    importFailed: 'この写真は読み込めませんでした。別の写真をお選びください。',
+    captureFailed: '撮影できませんでした。\nもう一度お試しください。',
+    importFailed: 'この写真は読み込めませんでした。\n別の写真をお選びください。',
     tips: {
       glare: '照明の反射を避けましょう',
       background: '無地で濃い色の上に置きましょう',
@@ -21,7 +21,7 @@ export const capture = defineMessages({
     },
     permissionRequest: {
       title: '領収書をカメラで撮影します',
-      message: '撮るだけで、金額・日付・支払先を読み取ります。次の画面でカメラの使用を確認します。',
+      message: '写真から金額・日付・支払先を読み取ります。撮影にはカメラの使用許可が必要です。',
       action: '続ける',
     },
     permissionDenied: {

@@ -31,7 +31,7 @@ export function RotatingTip({ isPaused }: { isPaused: boolean }): ReactNode {
 
   const { name, icon } = TIPS[tipIndex];
   return (
-    <Animated.View key={name} entering={FadeIn}>
+    <Animated.View key={name} testID="capture-tip" entering={FadeIn}>
       <Chip
         icon={<Icon name={icon} color={FIXED_COLORS.accent} size={20} />}
         label={t(`capture.tips.${name}`)}

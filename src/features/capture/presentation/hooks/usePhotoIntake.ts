@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { normalizePhoto } from '@/features/crop/data/photo';
+import { useExclusiveMutation } from '@/features/crop/presentation/hooks/useExclusiveMutation';
 import { AppError, getErrorCode } from '@/features/sync/domain/appError';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import type { CameraHandle } from '@/infrastructure/device/camera';
@@ -32,7 +32,7 @@ export function usePhotoIntake(): PhotoIntake {
   const navigation = useNavigation();
   const { imageFiles } = useAppServices();
 
-  const { mutate, reset, isPending, isError, error, variables } = useMutation({
+  const { mutate, reset, isPending, isError, error, variables } = useExclusiveMutation({
     async mutationFn({ getSourcePhoto }: IntakeRequest) {
       if (imageFiles.isStorageLow()) {
         throw new AppError('storage_full', 'free disk space is too low for a new photo');

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
 import { useReceiptCommands } from '@/features/receipts/presentation/hooks/useReceiptCommands';
@@ -12,6 +12,7 @@ import { flattenImage } from '../../data/flattenImage';
 import { deleteTemporaryPhoto } from '../../data/photo';
 import { type Corners, FALLBACK_CORNERS } from '../../domain/geometry';
 import type { NewPhotoParams } from '../cropParams';
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 
 /** Detects the receipt in a new photo. Use creates the draft and replaces Crop with Read. */
 export function NewPhotoCrop({ photo, focalLengthMm }: NewPhotoParams): ReactNode {
@@ -24,7 +25,7 @@ export function NewPhotoCrop({ photo, focalLengthMm }: NewPhotoParams): ReactNod
     queryKey: ['photoAnalysis', photo.uri],
     queryFn: () => detectReceipt(workletRunner, photo),
   });
-  const saveMutation = useMutation({
+  const saveMutation = useExclusiveMutation({
     async mutationFn(corners: Corners) {
       const images = await flattenImage(workletRunner, photo, corners, focalLengthMm);
       return createDraft({ corners, focalLengthMm, original: photo.uri, ...images });

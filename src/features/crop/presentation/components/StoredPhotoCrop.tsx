@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -19,6 +19,7 @@ import { openStoredPhoto, type Photo } from '../../data/photo';
 import { DEFAULT_FOCAL_LENGTH_MM } from '../../domain/flattenedSize';
 import type { Corners } from '../../domain/geometry';
 import type { RecropParams } from '../cropParams';
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 
 function RecropForm({ receipt, photo }: { receipt: Receipt; photo: Photo }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ function RecropForm({ receipt, photo }: { receipt: Receipt; photo: Photo }): Rea
   const { workletRunner } = useAppServices();
   const { replaceCrop } = useReceiptCommands();
 
-  const saveMutation = useMutation({
+  const saveMutation = useExclusiveMutation({
     async mutationFn(corners: Corners) {
       const focalLengthMm = receipt.focalLengthMm ?? DEFAULT_FOCAL_LENGTH_MM;
       const images = await flattenImage(workletRunner, photo, corners, focalLengthMm);

@@ -1,0 +1,143 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
+import { getImageSize, loadSkia, PAPER_CORNERS } from '@/testing/images/testImages';
+
+import { shiftCorners } from '../../domain/geometry';
+import {
+  dragCorner,
+  expectCornerAt,
+  getButton,
+  renderCrop,
+  renderDetectedCrop,
+} from '../testing/cropTestSupport';
+
+beforeAll(loadSkia);
+
+async function saveDraft(account) {
+  fireEvent.press(getButton('Use'));
+  await screen.findByText('Confirm and send');
+  const [{ id }] = await account.sync.queries.listPage(ALL_RECEIPTS, null);
+  return account.findReceipt(id);
+}
+
+describe('detection', () => {
+  it('disables Use while it runs', async () => {
+    await renderCrop(() => new Promise(() => {}));
+    expect(screen.getByText('Finding the receipt…')).toBeOnTheScreen();
+    expect(getButton('Use')).toBeDisabled();
+  });
+
+  it('puts the handles on the detected corners', async () => {
+    await renderDetectedCrop();
+    expectCornerAt('Top-left', 30, 20);
+    expectCornerAt('Bottom-right', 70, 80);
+  });
+
+  it.each([
+    ['finds no receipt', async () => ({ corners: null, hint: null })],
+    ['fails', () => Promise.reject(new Error('detection failed'))],
+  ])('asks to adjust handles that are 5%% inside the edges when it %s', async (_, analyze) => {
+    await renderCrop(analyze);
+    expect(await screen.findByText('Adjust corners')).toBeOnTheScreen();
+    expectCornerAt('Top-left', 5, 5);
+    expectCornerAt('Bottom-right', 95, 95);
+  });
+
+  it.each([
+    ['blur', /looks blurred/],
+    ['glare', /glare on the paper/],
+    ['dark', /looks dark/],
+    ['edgeOutside', /edge looks cut off/],
+  ])('shows the %s hint without blocking Use', async (hint, message) => {
+    await renderCrop(async () => ({ corners: PAPER_CORNERS, hint }));
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(getButton('Use')).toBeEnabled();
+  });
+});
+
+describe('Retake', () => {
+  it('returns to Capture', async () => {
+    await renderDetectedCrop();
+    fireEvent.press(getButton('Retake'));
+    expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  it('deletes the photo', async () => {
+    const { account, photo } = await renderDetectedCrop();
+    fireEvent.press(getButton('Retake'));
+    await screen.findByTestId('camera-preview');
+    expect(account.imageFiles.deletedTemporaryUris).toEqual([photo.uri]);
+  });
+});
+
+describe('Use', () => {
+  it('creates a draft and opens Read', async () => {
+    const { account } = await renderDetectedCrop();
+    const expected = { status: 'draft', corners: PAPER_CORNERS, focalLengthMm: 52 };
+    expect(await saveDraft(account)).toMatchObject(expected);
+  });
+
+  it('flattens with the dragged corners', async () => {
+    const { account } = await renderDetectedCrop();
+    await dragCorner('topRight', { x: 60, y: 0 });
+    await dragCorner('bottomRight', { x: 60, y: 0 });
+    const { images } = await saveDraft(account);
+    expect(getImageSize(account.imageFiles.files.get(images.upload))).toEqual({
+      width: 270,
+      height: 360,
+    });
+  });
+
+  it('stores a rotation as the order of the corners', async () => {
+    const { account } = await renderDetectedCrop();
+    fireEvent.press(getButton('Rotate 90° clockwise'));
+    expect((await saveDraft(account)).corners).toEqual(shiftCorners(PAPER_CORNERS, 1));
+  });
+
+  it('deletes the temporary photo', async () => {
+    const { account, photo } = await renderDetectedCrop();
+    await saveDraft(account);
+    expect(account.imageFiles.deletedTemporaryUris).toEqual([photo.uri]);
+  });
+
+  it('cannot be pressed again while flattening', async () => {
+    const { runWorklet } = await renderDetectedCrop();
+    runWorklet.mockReturnValueOnce(new Promise(() => {}));
+    fireEvent.press(getButton('Use'));
+    await screen.findByText('Straightening the image…');
+    expect(getButton('Use')).toBeDisabled();
+  });
+
+  it('creates one draft for a double tap', async () => {
+    const { account } = await renderDetectedCrop();
+    fireEvent.press(getButton('Use'));
+    await saveDraft(account);
+    expect(await account.sync.queries.countByStatus(['draft'])).toBe(1);
+  });
+
+  it('ignores Back while flattening', async () => {
+    const { account, runWorklet } = await renderDetectedCrop();
+    runWorklet.mockReturnValueOnce(new Promise(() => {}));
+    fireEvent.press(getButton('Use'));
+    await screen.findByText('Straightening the image…');
+    fireEvent.press(getButton('Back'));
+    expect(screen.getByText('Straightening the image…')).toBeOnTheScreen();
+    expect(account.imageFiles.deletedTemporaryUris).toEqual([]);
+  });
+
+  it('can be repeated after flattening fails', async () => {
+    const { account, runWorklet } = await renderDetectedCrop();
+    runWorklet.mockRejectedValueOnce(new Error('out of memory'));
+    fireEvent.press(getButton('Use'));
+    await screen.findByText('Could not crop the image. Please try again.');
+    expect(await saveDraft(account)).toMatchObject({ status: 'draft' });
+  });
+
+  it('names full storage as the cause', async () => {
+    const { account } = await renderDetectedCrop();
+    account.imageFiles.isFull = true;
+    fireEvent.press(getButton('Use'));
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+  });
+});

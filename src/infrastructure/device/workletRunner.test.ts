@@ -1,0 +1,23 @@
+import { createWorkletRuntime } from 'react-native-worklets';
+
+import { deviceWorkletRunner } from './workletRunner';
+
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets/src/mock'),
+  createWorkletRuntime: jest.fn(({ name }) => ({ name })),
+}));
+
+function subtractNumbers(minuend, subtrahend) {
+  'worklet';
+  return minuend - subtrahend;
+}
+
+it('passes the arguments and resolves to the result', async () => {
+  expect(await deviceWorkletRunner.run(subtractNumbers, 5, 3)).toBe(2);
+});
+
+it('creates one runtime for all calls', async () => {
+  await deviceWorkletRunner.run(subtractNumbers, 1, 1);
+  await deviceWorkletRunner.run(subtractNumbers, 2, 2);
+  expect(createWorkletRuntime).toHaveBeenCalledTimes(1);
+});
