@@ -26,6 +26,10 @@ class Box:
         return self.width / self.height
 
     @property
+    def is_vertical(self) -> bool:
+        return abs(math.sin(self.angle)) > abs(math.cos(self.angle))
+
+    @property
     def corners(self) -> list[tuple[float, float]]:
         """Top left, top right, bottom right and bottom left, as the text is read."""
         return [

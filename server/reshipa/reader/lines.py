@@ -1,5 +1,6 @@
 """Recognised text, as OCR hands it to extraction."""
 
+import unicodedata
 from dataclasses import dataclass
 from statistics import median
 
@@ -37,6 +38,13 @@ class Line:
         """Return the segments that overlap `text[start:end]`."""
         return self.segments[self.text.count("\t", 0, start) : self.text.count("\t", 0, end) + 1]
 
+    def locate_character(self, index: int) -> tuple[float, float]:
+        """Estimate the image position at which `text[index]` starts."""
+        (segment,) = self.get_segments(index, index)
+        text_before = self.text[:index].rpartition("\t")[2]
+        fraction = _count_columns(text_before) / max(1, _count_columns(segment.text))
+        return segment.box.get_point((fraction - 0.5) * segment.box.width, 0)
+
     def get_digit_score(self, start: int, end: int) -> float:
         """Return the lowest score among the numerals of `text[start:end]`."""
         text = self.text
@@ -52,3 +60,7 @@ def remove_whitespace(text: str) -> str:
 
 def get_median_height(lines: list[Line]) -> float:
     return median([segment.box.height for line in lines for segment in line.segments] or [1])
+
+
+def _count_columns(text: str) -> int:
+    return sum(2 if unicodedata.east_asian_width(character) == "W" else 1 for character in text)

@@ -2,9 +2,10 @@
 
 from datetime import date, datetime, timedelta, timezone
 
+import cv2
 from PIL.Image import Image
 
-from reshipa.reader.ocr.engine import OcrEngine
+from reshipa.reader.ocr.scanner import Models, Scanner
 from reshipa.reader.receipt_reading import read_receipt
 from reshipa.reader.region_reading import read_region
 from reshipa.reader.types import FieldName, FieldReading, ReceiptReading, Region
@@ -14,14 +15,16 @@ _JAPAN_STANDARD_TIME = timezone(timedelta(hours=9))
 
 class OcrReader:
     def __init__(self) -> None:
-        self._engine = OcrEngine()
+        # OpenCV would otherwise start a thread on every core.
+        cv2.setNumThreads(1)
+        self.models = Models()
 
     def read_field(self, image: Image, field: FieldName, region: Region) -> FieldReading:
-        return read_region(self._engine, image.convert("RGB"), field, region, _get_today())
+        return read_region(Scanner(self.models, image), field, region, get_today())
 
     def read_fields(self, image: Image) -> ReceiptReading:
-        return read_receipt(self._engine, image.convert("RGB"), _get_today())
+        return read_receipt(Scanner(self.models, image), get_today())
 
 
-def _get_today() -> date:
+def get_today() -> date:
     return datetime.now(_JAPAN_STANDARD_TIME).date()

@@ -1,7 +1,7 @@
 """The bound on concurrent reads in one API process."""
 
 from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from threading import BoundedSemaphore
 from typing import TypeVar
 
@@ -9,8 +9,10 @@ from reshipa.errors import ApiError, ErrorCode
 
 Result = TypeVar("Result")
 
-# One running and three waiting, so that the last still ends within the app's 10 s timeout.
+# One running and three waiting.
 MAX_PENDING_READ_COUNT = 4
+# The app gives up after 10 s, so a read that starts later than this is wasted work.
+START_TIMEOUT_SECONDS = 6
 
 
 class ReadQueue:
@@ -20,16 +22,27 @@ class ReadQueue:
     threads free for uploads.
     """
 
-    def __init__(self) -> None:
+    def __init__(self, start_timeout_seconds: float = START_TIMEOUT_SECONDS) -> None:
+        self._start_timeout_seconds = start_timeout_seconds
         self._semaphore = BoundedSemaphore(MAX_PENDING_READ_COUNT)
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="reader")
 
     def run_read(self, read: Callable[[], Result]) -> Result:
-        """Return the result of `read`, or raise a 503 at once if the queue is full."""
+        """Return the result of `read`. Raise a 503 if the queue is full or does not advance."""
         if not self._semaphore.acquire(blocking=False):
-            message = f"at most {MAX_PENDING_READ_COUNT} reads can be pending in one process"
-            raise ApiError(ErrorCode.READER_BUSY, message, headers={"Retry-After": "1"})
+            raise _create_busy_error(f"{MAX_PENDING_READ_COUNT} reads are already pending")
         try:
-            return self._executor.submit(read).result()
+            future = self._executor.submit(read)
+            wait([future], timeout=self._start_timeout_seconds)
+            # Only a read that has not started can be cancelled.
+            if future.cancel():
+                raise _create_busy_error(
+                    f"the read did not start within {self._start_timeout_seconds} s"
+                )
+            return future.result()
         finally:
             self._semaphore.release()
+
+
+def _create_busy_error(message: str) -> ApiError:
+    return ApiError(ErrorCode.READER_BUSY, message, headers={"Retry-After": "1"})

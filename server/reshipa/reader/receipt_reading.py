@@ -4,12 +4,12 @@ import math
 from datetime import date
 from statistics import median
 
-from PIL.Image import Image
-
 from reshipa.reader.box import Box, get_bounds
-from reshipa.reader.extraction.candidates import Candidate
+from reshipa.reader.extraction.candidates import get_confidence
 from reshipa.reader.extraction.registration_number import extract_registration_number
-from reshipa.reader.ocr.engine import OcrEngine
+from reshipa.reader.ocr.orientation import reverse_boxes
+from reshipa.reader.ocr.page import Page
+from reshipa.reader.ocr.scanner import Scanner
 from reshipa.reader.readings import create_reading
 from reshipa.reader.receipt_search import search_fields
 from reshipa.reader.types import FieldName, ReceiptReading
@@ -19,53 +19,53 @@ _MIN_DETECTION_SHORT_SIDE = 256
 # Median box heights in the detector's input, in pixels.
 _MIN_TEXT_HEIGHT = 14
 _NORMAL_TEXT_HEIGHT = 18
-_RETRY_TEXT_HEIGHT = 30
+_RETRY_TEXT_HEIGHT = 25
 
 _RETRY_CONFIDENCE = 0.6
-# Below this a candidate is a guess, and the row stays empty.
-_MIN_CONFIDENCE = 0.1
 
 
-def read_receipt(engine: OcrEngine, image: Image, today: date) -> ReceiptReading:
-    boxes = _detect_text(engine, image)
-    if not boxes:
-        return ReceiptReading()
-    page = engine.create_page(image, boxes)
+def read_receipt(scanner: Scanner, today: date) -> ReceiptReading:
+    page = detect_page(scanner)
     fields = search_fields(page, today)
     lines = page.lines
-    if (
-        min(_get_confidence(fields[name]) for name in (FieldName.AMOUNT, FieldName.DATE))
-        < _RETRY_CONFIDENCE
-    ):
-        page = engine.create_page(image, _detect_again(engine, image, boxes, _RETRY_TEXT_HEIGHT))
+    confidence = min(get_confidence(fields[name]) for name in (FieldName.AMOUNT, FieldName.DATE))
+    if page.rows and confidence < _RETRY_CONFIDENCE:
+        boxes = _detect_again(scanner, page.boxes, _RETRY_TEXT_HEIGHT)
+        page = _create_upright_page(scanner, boxes)
         for name, candidate in search_fields(page, today).items():
-            fields[name] = max(fields[name], candidate, key=_get_confidence)
+            fields[name] = max(fields[name], candidate, key=get_confidence)
         lines += page.lines
     return ReceiptReading(
-        amount=create_reading(fields[FieldName.AMOUNT], image),
-        date=create_reading(fields[FieldName.DATE], image),
-        payee=create_reading(fields[FieldName.PAYEE], image),
+        amount=create_reading(fields[FieldName.AMOUNT], scanner.image),
+        date=create_reading(fields[FieldName.DATE], scanner.image),
+        payee=create_reading(fields[FieldName.PAYEE], scanner.image),
         registration_number=extract_registration_number(lines),
     )
 
 
-def _get_confidence(candidate: Candidate | None) -> float:
-    return candidate.confidence if candidate else 0.0
-
-
-def _detect_text(engine: OcrEngine, image: Image) -> list[Box]:
-    """Detect at a low resolution, and again if the print turns out too small for it."""
+def detect_page(scanner: Scanner) -> Page:
+    """Detect at a low resolution, and again if the print turns out small or sideways."""
+    width, height = scanner.image.size
     scale = max(
-        math.sqrt(_FIRST_DETECTION_PIXEL_COUNT / (image.width * image.height)),
-        _MIN_DETECTION_SHORT_SIDE / min(image.size),
+        math.sqrt(_FIRST_DETECTION_PIXEL_COUNT / (width * height)),
+        _MIN_DETECTION_SHORT_SIDE / min(width, height),
     )
-    boxes = engine.detect_boxes(image, (0, 0, *image.size), scale)
-    if boxes and median(box.height for box in boxes) * scale < _MIN_TEXT_HEIGHT:
-        return _detect_again(engine, image, boxes, _NORMAL_TEXT_HEIGHT)
-    return boxes
+    boxes = scanner.detect_boxes((0, 0, width, height), scale, is_sideways=False)
+    if boxes and (boxes[0].is_vertical or _get_text_height(boxes) * scale < _MIN_TEXT_HEIGHT):
+        boxes = _detect_again(scanner, boxes, _NORMAL_TEXT_HEIGHT)
+    return _create_upright_page(scanner, boxes)
 
 
-def _detect_again(engine: OcrEngine, image: Image, boxes: list[Box], text_height: int) -> list[Box]:
-    median_height = median(box.height for box in boxes)
-    bounds = get_bounds(boxes, image.size, margin=2 * median_height)
-    return engine.detect_boxes(image, bounds, text_height / median_height)
+def _detect_again(scanner: Scanner, boxes: list[Box], target_text_height: int) -> list[Box]:
+    text_height = _get_text_height(boxes)
+    bounds = get_bounds(boxes, scanner.image.size, margin=2 * text_height)
+    scale = target_text_height / text_height
+    return scanner.detect_boxes(bounds, scale, is_sideways=boxes[0].is_vertical)
+
+
+def _create_upright_page(scanner: Scanner, boxes: list[Box]) -> Page:
+    return scanner.create_page(reverse_boxes(boxes) if scanner.is_inverted(boxes) else boxes)
+
+
+def _get_text_height(boxes: list[Box]) -> float:
+    return median(box.height for box in boxes)

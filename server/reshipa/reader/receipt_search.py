@@ -9,15 +9,22 @@ from reshipa.reader.box import Box
 from reshipa.reader.extraction.amount import extract_amount
 from reshipa.reader.extraction.candidates import Candidate
 from reshipa.reader.extraction.payee import extract_payee
+from reshipa.reader.extraction.payee_patterns import CONTACT_DETAIL
 from reshipa.reader.extraction.receipt_date import extract_receipt_date
 from reshipa.reader.extraction.registration_number import (
     extract_registration_number,
     mentions_registration_number,
 )
-from reshipa.reader.ocr.page import Page
+from reshipa.reader.lines import Line
+from reshipa.reader.ocr.page import Page, Vote
 from reshipa.reader.types import FieldName
 from reshipa.reader.verification import Extractor, find_verified_candidate
-from reshipa.reader.voting import vote_on_digits, vote_on_name
+from reshipa.reader.voting import (
+    vote_on_amount,
+    vote_on_date,
+    vote_on_name,
+    vote_on_registration_number,
+)
 
 _HEADER_ROW_COUNT = 12
 # A total can still be followed by a discount or a grand total.
@@ -28,22 +35,24 @@ _MAX_TOTAL_LABEL_LENGTH = 4.5
 _MAX_TOTAL_ROW_LENGTH = 10
 _MIN_DATE_LENGTH = 4.5
 
+_TOTAL_FRAGMENT = re.compile(r"(?:合|言十|領[収收]|請求|金額|料金).*[0-9]")
+_DATE_FRAGMENT = re.compile(r"(?<![0-9])20[0-9]{1,3}[年./-]|[0-9]\s?[年月]|令和")
 _USEFUL_PREFIX = re.compile(r"20[0-9]{2}(?![0-9])|令和|[年日]|株式|有限|合同|\([株有]")
 
 
 def search_fields(page: Page, today: date) -> dict[FieldName, Candidate | None]:
-    extract_date = partial(extract_receipt_date, today=today)
-    _recognize_header(page, extract_date)
+    _recognize_header(page, today)
     amount = _search_amount(page)
     _search_registration_number(page)
     return {
         FieldName.AMOUNT: amount,
-        FieldName.DATE: _search_date(page, extract_date),
+        FieldName.DATE: _search_date(page, today),
         FieldName.PAYEE: _search_payee(page),
     }
 
 
-def _recognize_header(page: Page, extract_date: Extractor) -> None:
+def _recognize_header(page: Page, today: date) -> None:
+    extract_date = partial(extract_receipt_date, today=today)
     rows = page.rows[:_HEADER_ROW_COUNT]
     has_date = partial(_has_candidate, page, extract_date, min_confidence=0.8)
     has_payee = partial(_has_candidate, page, extract_payee, min_confidence=0.8)
@@ -60,32 +69,50 @@ def _search_amount(page: Page) -> Candidate | None:
         page.recognize_boxes(row)
     other_rows = sorted(page.rows, key=lambda row: (len(row) == 1, _get_length(row)))
     _recognize_until(page, other_rows, partial(has_amount, min_confidence=0.9))
-    return find_verified_candidate(page, extract_amount, vote_on_digits)
+    _verify_until(page, _TOTAL_FRAGMENT, vote_on_amount, partial(has_amount, min_confidence=0.8))
+    return find_verified_candidate(page, extract_amount, vote_on_amount)
 
 
 def _search_registration_number(page: Page) -> None:
-    def has_number() -> bool:
-        return extract_registration_number(page.lines) is not None
+    def list_mentions() -> list[Line]:
+        return [line for line in page.lines if mentions_registration_number(line.text)]
 
-    for line in page.lines:
-        if mentions_registration_number(line.text) and not has_number():
-            page.verify_box(line.segments[-1].box, vote_on_digits)
-    _skim_until(page, reversed(page.rows), has_number)
+    # The label can have a line to itself, so only a mention with digits ends the search.
+    _skim_until(
+        page,
+        reversed(page.rows),
+        lambda: any(re.search("[0-9]{4}", line.text) for line in list_mentions()),
+    )
+    for line in list_mentions():
+        if extract_registration_number(page.lines) is None:
+            page.verify_box(line.segments[-1].box, vote_on_registration_number)
 
 
-def _search_date(page: Page, extract_date: Extractor) -> Candidate | None:
+def _search_date(page: Page, today: date) -> Candidate | None:
+    extract_date = partial(extract_receipt_date, today=today)
     has_date = partial(_has_candidate, page, extract_date)
     _skim_until(page, reversed(page.rows), partial(has_date, min_confidence=0.9))
     _recognize_until(page, reversed(page.rows), partial(has_date, min_confidence=0.8))
-    return find_verified_candidate(page, extract_date, vote_on_digits)
+    vote = partial(vote_on_date, today=today)
+    _verify_until(page, _DATE_FRAGMENT, vote, partial(has_date, min_confidence=0.8))
+    return find_verified_candidate(page, extract_date, vote)
 
 
 def _search_payee(page: Page) -> Candidate | None:
+    has_payee = partial(_has_candidate, page, extract_payee)
     find_verified_candidate(page, extract_payee, vote_on_name)
-    rows = [row for row in reversed(page.rows) if not _can_hold_total(row)]
-    _recognize_until(
-        page, rows[:10], partial(_has_candidate, page, extract_payee, min_confidence=0.7)
-    )
+    # When a logo is unreadable, the name often recurs in plain type near the contact details.
+    nearby_rows = [
+        row
+        for index, line in enumerate(page.lines)
+        if CONTACT_DETAIL.search(line.compact_text)
+        for row in reversed(page.rows[max(0, index - 2) : index + 2])
+    ]
+    _recognize_until(page, nearby_rows, partial(has_payee, min_confidence=0.75))
+    _recognize_until(page, reversed(page.rows), partial(has_payee, min_confidence=0.2))
+    for runner_up in extract_payee(page.lines)[1:2]:
+        if not has_payee(min_confidence=0.6):
+            page.verify_box(runner_up.segments[0].box, vote_on_name)
     return find_verified_candidate(page, extract_payee, vote_on_name)
 
 
@@ -112,6 +139,17 @@ def _skim_until(page: Page, rows: Iterable[list[Box]], is_done: Callable[[], boo
         prefix = page.recognize_prefix(row[0])
         if _USEFUL_PREFIX.search(prefix) or mentions_registration_number(prefix):
             page.recognize_boxes(row)
+
+
+def _verify_until(
+    page: Page, pattern: re.Pattern[str], vote: Vote, is_done: Callable[[], bool]
+) -> None:
+    """Re-read the segments where `pattern` ends, which may hold a misread value."""
+    for line in page.lines:
+        if match := pattern.search(line.text):
+            if is_done():
+                return
+            page.verify_box(line.get_segments(*match.span())[-1].box, vote)
 
 
 def _get_length(boxes: list[Box]) -> float:

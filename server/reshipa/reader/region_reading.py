@@ -1,37 +1,42 @@
 """Reading of one field at a tap or in a dragged box."""
 
-import math
 from collections.abc import Iterator
+from dataclasses import replace
 from datetime import date
+from statistics import median
 
 from PIL.Image import Image
 
 from reshipa.reader.box import Box, get_bounds
-from reshipa.reader.ocr.engine import OcrEngine
+from reshipa.reader.extraction.candidates import get_confidence
+from reshipa.reader.ocr.orientation import reverse_boxes
+from reshipa.reader.ocr.scanner import Scanner
 from reshipa.reader.readings import create_reading
 from reshipa.reader.region_search import search_selection
 from reshipa.reader.types import FieldName, FieldReading, Region
 
-# The length of the band in the detector's input, for the first attempt and the second.
-_BAND_LENGTHS = (352, 736)
+# The length of the band in the detector's input, and the lowest text height that is trusted there.
+_ATTEMPTS = ((352, 13), (736, 0))
 # The thickness of the band around the selection, as a fraction of its length.
 _BAND_THICKNESS = 0.18
 _SUFFICIENT_CONFIDENCE = 0.75
+# Upside-down text does not reach this, so the orientation needs no check.
+_UPRIGHT_CONFIDENCE = 0.9
 
 
-def read_region(
-    engine: OcrEngine, image: Image, field: FieldName, region: Region, today: date
-) -> FieldReading:
-    best = FieldReading(raw_text="", parsed_value=None, confidence=0.0, region=region)
-    selection = _convert_to_box(region, image)
-    for boxes in _detect_bands(engine, image, selection):
-        candidate = search_selection(engine.create_page(image, boxes), field, selection, today)
-        reading = create_reading(candidate, image)
-        if reading is not None and reading.confidence > best.confidence:
-            best = reading
-        if best.confidence >= _SUFFICIENT_CONFIDENCE:
+def read_region(scanner: Scanner, field: FieldName, region: Region, today: date) -> FieldReading:
+    selection = _convert_to_box(region, scanner.image)
+    best = None
+    for boxes in _detect_bands(scanner, selection):
+        candidate = search_selection(scanner.create_page(boxes), field, selection, today)
+        if get_confidence(candidate) < _UPRIGHT_CONFIDENCE and scanner.is_inverted(boxes):
+            page = scanner.create_page(reverse_boxes(boxes))
+            candidate = search_selection(page, field, selection, today)
+        best = max(best, candidate, key=get_confidence)
+        if get_confidence(best) >= _SUFFICIENT_CONFIDENCE:
             break
-    return best
+    empty_reading = FieldReading(raw_text="", parsed_value=None, confidence=0.0, region=region)
+    return create_reading(best, scanner.image) or empty_reading
 
 
 def _convert_to_box(region: Region, image: Image) -> Box:
@@ -41,23 +46,27 @@ def _convert_to_box(region: Region, image: Image) -> Box:
     return Box(left + width / 2, top + height / 2, width, height)
 
 
-def _detect_bands(engine: OcrEngine, image: Image, selection: Box) -> Iterator[list[Box]]:
+def _detect_bands(scanner: Scanner, selection: Box) -> Iterator[list[Box]]:
     """Yield the text along a band through `selection`: horizontal first, then vertical."""
+    image = scanner.image
     width, height = image.size
-    row = Box(width / 2, selection.center_y, width, selection.height + _BAND_THICKNESS * width)
-    column = Box(selection.center_x, height / 2, selection.width + _BAND_THICKNESS * height, height)
-    for band_length in _BAND_LENGTHS:
-        boxes = engine.detect_boxes(image, get_bounds([row], image.size), band_length / width)
-        yield [box for box in boxes if not _is_vertical(box)]
-        boxes = engine.detect_boxes(image, get_bounds([column], image.size), band_length / height)
-        # If `image` is itself a band of a sideways receipt, its edges cut through figures.
-        yield [box for box in boxes if _is_vertical(box) and not _is_cut_off(box, image)]
-
-
-def _is_vertical(box: Box) -> bool:
-    return abs(math.sin(box.angle)) > abs(math.cos(box.angle))
+    row = Box(width / 2, selection.center_y, width, selection.height)
+    column = Box(selection.center_x, height / 2, selection.width, height).rotate_direction(1)
+    for band_length, min_text_height in _ATTEMPTS:
+        for strip in (row, column):
+            band = replace(strip, height=strip.height + _BAND_THICKNESS * strip.width)
+            scale = band_length / band.width
+            bounds = get_bounds([band], image.size)
+            boxes = [
+                box
+                for box in scanner.detect_boxes(bounds, scale, is_sideways=band.is_vertical)
+                if box.is_vertical == band.is_vertical and not _is_cut_off(box, image)
+            ]
+            if boxes and median(box.height for box in boxes) * scale >= min_text_height:
+                yield boxes
 
 
 def _is_cut_off(box: Box, image: Image) -> bool:
+    """If `image` is itself a band of a sideways receipt, its edges cut through figures."""
     _, top, _, bottom = get_bounds([box], image.size)
-    return min(top, image.height - bottom) < 0.1 * box.height
+    return box.is_vertical and min(top, image.height - bottom) < 0.1 * box.height

@@ -1,19 +1,22 @@
 """The lines that a tap or a dragged box selects, and the value on them."""
 
+from dataclasses import replace
 from datetime import date
 from functools import partial
 
 from reshipa.reader.box import Box
 from reshipa.reader.extraction.amount import extract_amount
-from reshipa.reader.extraction.candidates import Candidate
+from reshipa.reader.extraction.candidates import Candidate, get_confidence
 from reshipa.reader.extraction.selection import select_amount, select_payee, select_receipt_date
-from reshipa.reader.ocr.page import Page
+from reshipa.reader.ocr.page import Page, Vote
 from reshipa.reader.types import FieldName
 from reshipa.reader.verification import Extractor, find_verified_candidate
-from reshipa.reader.voting import vote_on_digits, vote_on_name
+from reshipa.reader.voting import vote_on_amount, vote_on_date, vote_on_name
 
 # How far the selection can be from the middle of a line, in line heights.
 _MAX_LINE_DISTANCE = 1.6
+# A value from the line next to the nearest one is often not the one that the user meant.
+_NEIGHBOR_CONFIDENCE_FACTOR = 0.6
 
 
 def search_selection(page: Page, field: FieldName, selection: Box, today: date) -> Candidate | None:
@@ -27,22 +30,33 @@ def search_selection(page: Page, field: FieldName, selection: Box, today: date) 
     if field is FieldName.PAYEE:
         return _search_payee(page, enclosed_rows or rows[:1], selection)
     if field is FieldName.DATE:
-        return _search_rows(page, rows, partial(select_receipt_date, point=point, today=today))
-    if len(enclosed_rows) > 1 and (
-        total := _extract_from_rows(page, enclosed_rows, extract_amount)
-    ):
+        select_date = partial(select_receipt_date, point=point, today=today)
+        return _search_rows(page, rows, selection, select_date, partial(vote_on_date, today=today))
+    if len(enclosed_rows) > 1 and (total := _search_total(page.create_excerpt(enclosed_rows))):
         return total
-    return _search_rows(page, rows, partial(select_amount, point=point))
+    return _search_rows(page, rows, selection, partial(select_amount, point=point), vote_on_amount)
 
 
-def _search_rows(page: Page, rows: list[list[Box]], select: Extractor) -> Candidate | None:
-    return next(filter(None, (_extract_from_rows(page, [row], select) for row in rows)), None)
+def _search_rows(
+    page: Page, rows: list[list[Box]], selection: Box, select: Extractor, vote: Vote
+) -> Candidate | None:
+    """Return the value on the first of `rows` that has one."""
+    for index, row in enumerate(rows):
+        excerpt = page.create_excerpt([row])
+        excerpt.recognize_boxes(row)
+        if index == 0 and not select(excerpt.lines):
+            excerpt.verify_box(_get_nearest_box(row, selection), vote)
+        if candidate := find_verified_candidate(excerpt, select, vote):
+            is_beside = index > 0 and _get_row_distance(row, selection) > 0.6
+            factor = _NEIGHBOR_CONFIDENCE_FACTOR if is_beside else 1
+            return replace(candidate, confidence=candidate.confidence * factor)
+    return None
 
 
-def _extract_from_rows(page: Page, rows: list[list[Box]], extract: Extractor) -> Candidate | None:
-    excerpt = page.create_excerpt(rows)
-    excerpt.recognize_boxes(box for row in rows for box in row)
-    return find_verified_candidate(excerpt, extract, vote_on_digits)
+def _search_total(excerpt: Page) -> Candidate | None:
+    excerpt.recognize_boxes(excerpt.boxes)
+    total = find_verified_candidate(excerpt, extract_amount, vote_on_amount)
+    return total if get_confidence(total) >= 0.5 else None
 
 
 def _search_payee(page: Page, rows: list[list[Box]], selection: Box) -> Candidate | None:

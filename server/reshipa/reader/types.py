@@ -48,6 +48,8 @@ class ReceiptReading:
 
 
 class Reader(Protocol):
+    """Reads RGB images. Unreadable content gives empty values, not an exception."""
+
     def read_field(self, image: Image, field: FieldName, region: Region) -> FieldReading:
         """Read `field` at the tap or box `region`."""
 

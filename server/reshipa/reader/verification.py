@@ -22,9 +22,6 @@ def find_verified_candidate(page: Page, extract: Extractor, vote: Vote) -> Candi
         best = next(iter(extract(page.lines)), None)
         if best is None or best.confidence >= _CROSS_CHECKED_CONFIDENCE:
             return best
-        boxes = [segment.box for segment in best.segments if not page.is_verified(segment.box)]
-        if not boxes:
-            return best
-        for box in boxes:
-            page.verify_box(box, vote)
+        for segment in best.segments:
+            page.verify_box(segment.box, vote)
     return next(iter(extract(page.lines)), None)

@@ -9,7 +9,7 @@ from reshipa.reader.extraction.candidates import (
     sum_weights,
     weigh_digit_score,
 )
-from reshipa.reader.extraction.figure_roles import Role
+from reshipa.reader.extraction.figure_roles import TOTAL_ROLES, Role
 from reshipa.reader.extraction.figures import Figure, find_figures
 from reshipa.reader.lines import Line, get_median_height
 
@@ -22,7 +22,6 @@ _ROLE_LOG_ODDS = {
     Role.UNKNOWN: -4.0,
     Role.SUBTOTAL: -4.0,
 }
-_TOTAL_ROLES = (Role.GRAND_TOTAL, Role.TOTAL, Role.TOTAL_FRAGMENT)
 _REPEAT_ROLES = (*_ROLE_LOG_ODDS, Role.TAX_BASE, Role.TENDERED)
 _TAX_RATES_PERCENT = (8, 10)
 
@@ -31,11 +30,14 @@ def extract_amount(lines: list[Line]) -> list[Candidate]:
     """Return the candidates for the total, best first."""
     figures = find_figures(lines)
     median_height = get_median_height(lines)
+    only_price = _find_only_price(lines, figures)
     return rank_candidates(
         Evidence(
             str(figure.value),
             figure.segments,
-            _weigh_appearance(figure, median_height) + _weigh_cross_checks(figure.value, figures),
+            _weigh_appearance(figure, median_height)
+            + _weigh_cross_checks(figure.value, figures)
+            + sum_weights((figure.value == only_price, 2.0)),
         )
         for figure in figures
         if _can_be_total(figure, figures)
@@ -51,6 +53,17 @@ def _can_be_total(figure: Figure, figures: list[Figure]) -> bool:
         # Stands in for an unreadable total line only when the change proves them equal.
         return figure.value in _list_cash_payments(figures)
     return figure.role in _ROLE_LOG_ODDS
+
+
+def _find_only_price(lines: list[Line], figures: list[Figure]) -> int | None:
+    """Return the price of a slip that prints just one, once nearly all lines are recognised."""
+    prices = {
+        figure.value
+        for figure in figures
+        if figure.value and figure.has_currency_mark and figure.role in _ROLE_LOG_ODDS
+    }
+    recognized_line_count = sum(1 for line in lines if line.compact_text)
+    return prices.pop() if len(prices) == 1 and recognized_line_count >= 0.8 * len(lines) else None
 
 
 def _weigh_appearance(figure: Figure, median_height: float) -> float:
@@ -71,18 +84,18 @@ def _weigh_cross_checks(value: int, figures: list[Figure]) -> float:
     cash_payments = _list_cash_payments(figures)
     subtotals = _list_values(figures, Role.SUBTOTAL, Role.TAX_BASE)
     discounts = _list_values(figures, Role.DISCOUNT)
-    totals = _list_values(figures, *_TOTAL_ROLES)
-    prices = {f.value for f in figures if f.has_currency_mark and f.role in _ROLE_LOG_ODDS}
+    totals = _list_values(figures, *TOTAL_ROLES)
     return sum_weights(
         (occurrence_count >= 2, 1.5),
         (occurrence_count >= 3, 0.7),
-        (prices == {value}, 2.0),
         (value in cash_payments, 2.5),
         (_is_sum_of_parts(value, figures), 2.0),
         (_includes_printed_tax(value, figures), 1.5),
         (cash_payments and value not in cash_payments, -1.5),
         # A lost leading digit (2,967 read as 967), or one part of a split payment.
         (value + sum(discounts) < max(subtotals, default=0), -3.0),
+        # The total of a card slip under the receipt covers only the part paid by card.
+        (totals and value + sum(discounts) < 0.9 * totals[0], -1.0),
         # An extra digit, usually a misread ¥.
         (subtotals and occurrence_count == 1 and value > 2 * sum(subtotals), -2.5),
         (any(value - discount in totals for discount in discounts if discount), -3.0),

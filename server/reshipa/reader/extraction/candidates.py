@@ -23,6 +23,10 @@ class Candidate:
     confidence: float
 
 
+def get_confidence(candidate: Candidate | None) -> float:
+    return candidate.confidence if candidate else 0.0
+
+
 def sum_weights(*checks: tuple[object, float]) -> float:
     """Add up the weight of each (condition, weight) pair whose condition is true."""
     return sum(weight for condition, weight in checks if condition)

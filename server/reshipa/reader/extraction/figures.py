@@ -10,11 +10,11 @@ from reshipa.reader.parsers.numerals import KANJI_NUMERALS
 
 _FIGURE = re.compile(
     rf"""
-    (?P<minus>[-△▲]\ ?)?
-    (?P<prefix>[¥\\][\s*]*|(?<!\w)[Y半夫羊])?
+    (?P<minus>(?<!-)[-△▲]\ ?)?
+    (?P<prefix>[¥\\][\s*]*|(?<!\w)[YV半夫羊])?
     (?<![0-9])(?P<numeral>
         [1-9][0-9]{{0,2}}(?:\s?[,.、]{{1,2}}\s?[0-9][0-9oO]{{2}})+(?![0-9])
-        | (?<=[金¥])[0-9{KANJI_NUMERALS}]+(?=[円圓])
+        | [0-9{KANJI_NUMERALS}]+(?=[円圓])
         | [0-9]+
     )
     (?P<suffix>\s?[円圓]\s?也?|\.?[-ー一―※](?![0-9]))?
@@ -27,8 +27,11 @@ _NON_MONEY_AFTER = re.compile(
     r"[-:/.,]\ ?[0-9]|[A-Za-z]|\s?[%点個品名枚通人年月日時分秒番号階丁回]"
 )
 _BROKEN_GROUP = re.compile(r"[,.][0-9]")
-# Wide digits are read with spaces between them: ¥1, 2 8 0.
-_SPACED_DIGITS = re.compile(r"[¥\\] ?[0-9]{1,3}(?:(?:[,.] ?| [,.]? ?)[0-9]{1,3})+(?![0-9%点個])")
+# Wide digits, and digits written one to a cell, are read with gaps between them: ¥1, 2 8 0.
+_SPACED_DIGITS = re.compile(
+    r"(?:[¥\\]\s?[0-9]{1,3}(?:(?:[,.]\s?| [,.]? ?)[0-9]{1,3}|\t[0-9](?![0-9]))+(?![0-9%点個])"
+    r"|(?<![0-9])(?:[0-9][,.]? ){2,}[0-9](?= ?円))"
+)
 
 
 @dataclass(frozen=True)
@@ -64,6 +67,9 @@ def find_line_figures(line: Line, label_above: str = "") -> list[Figure]:
     label_start = 0
     for match in matches:
         label = remove_whitespace(text[label_start : match.start()])
+        if label == ")":
+            # The label stands before a note that has its own figure: 合計(内税 ¥116) ¥1,280.
+            label = line.compact_text.partition("(")[0]
         role = classify_label(label if label or label_start else label_above)
         label_start = match.end()
         numeral = re.sub(r"[,.、]", "", match["numeral"]).upper().replace("O", "0")
@@ -87,7 +93,7 @@ def find_line_figures(line: Line, label_above: str = "") -> list[Figure]:
 
 def _close_spaces(match: re.Match[str]) -> str:
     """Remove the spaces of `match` but keep its length, so that spans still index the line."""
-    return match[0].replace(" ", "").rjust(len(match[0]))
+    return remove_whitespace(match[0]).rjust(len(match[0]))
 
 
 def _has_currency_mark(match: re.Match[str]) -> bool:

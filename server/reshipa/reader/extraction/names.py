@@ -3,6 +3,7 @@
 import math
 import re
 
+from reshipa.reader.extraction.spelling import repair_spelling
 from reshipa.reader.lines import Segment
 
 _LEADING_LABEL = re.compile(
@@ -18,28 +19,12 @@ _LETTER_SPACING = re.compile(r"(?<!\S\S)(?<=[^\x00-\x7f]) (?=[^\x00-\x7f](?!\S))
 # An emblem beside a logo is read as a first character with a score below this.
 _MAX_EMBLEM_SCORE = 0.55
 
-_KATAKANA = "[ァ-ヶー]"
-_LOOKALIKE_REPAIRS = str.maketrans("力卜口工夕二八才儿一-</", "カトロエタニハオルーーくノ")
-_LOOKALIKE = re.compile(
-    rf"(?<={_KATAKANA})[力卜口工夕二八才儿](?={_KATAKANA})|^[力卜口工夕才](?={_KATAKANA})"
-    # No long vowel follows ン, so a hyphen there is a real one.
-    rf"|(?<=[ァ-ヲ])(?:-(?![A-Za-z0-9])|一(?={_KATAKANA}|$))"
-    r"|(?<=[\w<])<(?=<?[ぁ-ん])|(?<=[一-龥])/(?=[一-龥]$)"
-)
-_DAMAGED_COMPANY_FORMS = {
-    "株式会社": re.compile(r"株式会(?!社).?$|.式会社|株[^式]?会社|株式[^会]社"),
-    "有限会社": re.compile(r"有限.?$|.限会社|有限[^会]社"),
-}
-
 
 def clean_name(segment: Segment) -> str:
     name = " ".join(segment.text[1 if _has_emblem(segment) else 0 :].split())
     for pattern in (_LETTER_SPACING, _LEADING_LABEL, _TRAILING_DETAIL):
         name = pattern.sub("", name)
-    name = _LOOKALIKE.sub(lambda match: match[0].translate(_LOOKALIKE_REPAIRS), name)
-    for company_form, pattern in _DAMAGED_COMPANY_FORMS.items():
-        name = pattern.sub(company_form, name)
-    return _EDGE_SYMBOLS.sub("", name)
+    return _EDGE_SYMBOLS.sub("", repair_spelling(name))
 
 
 def get_name_score(segment: Segment) -> float:

@@ -22,13 +22,18 @@ _DATE_PATTERNS = [
         # After an unmistakable year, any one misread character can stand for 年 or 月.
         rf"(?P<year>2\ ?0\ ?[0-9]\ ?[0-9]|{_ERA_YEAR})\s*[^0-9][\s-]*"
         rf"(?P<month>{_NUMBER})(?:\s*[^0-9:][\s-]*|(?=[0-9]{{2}}日)){_DAY}",
+        # A faint 年 is lost, or read as 4.
+        rf"(?P<year>20[0-9]{{2}})4?年?(?P<month>[0-9]{{1,2}})月{_DAY}",
         rf"(?<![0-9])(?P<year>{_NUMBER})\s*年[\s-]*(?P<month>{_NUMBER})\s*月[\s-]*{_DAY}",
         r"(?<![0-9A-Za-z./-])(?P<year>[0-9]{1,2})(?P<separator>[./-])[ -]?(?P<month>[0-9]{1,2})"
         rf"(?P=separator)[ -]?{_DAY}(?![./-][0-9])",
         r"(?<![0-9])(?P<month>[0-9]{1,2})/(?P<day>[0-9]{1,2})/(?P<year>20[0-9]{2})",
+        r"(?:日|日付|日時)[:\s]*(?P<year>20[0-9]{2})(?P<month>[0-9]{2})(?P<day>[0-9]{2})(?![0-9])",
         rf"(?P<year>)(?<![0-9])(?P<month>{_NUMBER})\s*(?:月|/(?=.*[0-9]:[0-9]))[\s-]*{_DAY}",
     )
 ]
+# The year is then assumed, so the user should check the date.
+_MISSING_YEAR_LOG_ODDS = -1.5
 _MISREAD_DIGIT = re.compile(r"(?<=[0-9年月/])[OoIl|ZSEB](?=[0-9年月日/])")
 _DIGIT_REPAIRS = str.maketrans("OoIl|ZSEB", "001112568")
 
@@ -38,6 +43,7 @@ class PrintedDate:
     value: date
     segments: tuple[Segment, ...]
     span: tuple[int, int]
+    has_year: bool
     # The log-odds that the text is a date and was read correctly, whatever the date is for.
     log_odds: float
 
@@ -53,22 +59,27 @@ def find_printed_dates(line: Line, today: date) -> list[PrintedDate]:
                 log_odds = _weigh_form(match, value) + weigh_digit_score(
                     line.get_digit_score(*match.span())
                 )
-                dates.append(PrintedDate(value, segments, match.span(), log_odds))
+                dates.append(
+                    PrintedDate(value, segments, match.span(), bool(match["year"]), log_odds)
+                )
         # Blank out the matches, so that a looser pattern cannot match a part of them again.
         text = pattern.sub(lambda match: "_" * len(match[0]), text)
     return dates
 
 
 def _weigh_form(match: re.Match[str], value: date) -> float:
+    if not match["year"]:
+        return _MISSING_YEAR_LOG_ODDS
     is_weekday_correct = match["weekday"] == _WEEKDAYS[value.weekday()]
     has_short_year = match["year"].isdigit() and len(match["year"]) <= 2
     return 1.5 + sum_weights(
         (is_weekday_correct, 2.5),
-        (match["weekday"] and not is_weekday_correct, -3.0),
-        (not match["year"], -3.5),
+        (match["weekday"] and not is_weekday_correct, -4.0),
+        # With two digits each, the month and the day cannot have lost one.
+        (len(match["month"] + match["day"]) == 4, 1.2),
         # Part of the day was lost together with 日.
         ("月" in match[0] and "日" not in match[0], -2.0),
         (has_short_year and "年" not in match[0], -1.0),
         # The block number of an address: 6-1-4.
-        (re.fullmatch(r"[0-9-]{5,7}", match[0]), -4.0),
+        (re.fullmatch(r"[0-9-]{5,7}", match[0]), -6.0),
     )

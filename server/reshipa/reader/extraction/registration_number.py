@@ -5,8 +5,10 @@ import re
 from reshipa.reader.lines import Line
 
 # After the label, the T can be missing or be read as 1 or 7.
-_REGISTRATION_NUMBER = re.compile(r"T([0-9]{13})|(?:登録|事業者)\D{0,8}[17]?([0-9]{13})(?![0-9])")
-_REGISTRATION_HINT = re.compile(r"登録.?号|登録[番N]|事業者|インボイス|適格|T[0-9-]{4}")
+_REGISTRATION_NUMBER = re.compile(
+    r"T([0-9]{13})|(?:登.?.号|登録|事業者)\D{0,8}[17]?([0-9]{13})(?![0-9])"
+)
+_REGISTRATION_HINT = re.compile(r"登.?.号|録番|登録N|事業者|インボイス|適格|T[0-9-]{4}")
 
 
 def extract_registration_number(lines: list[Line]) -> str | None:

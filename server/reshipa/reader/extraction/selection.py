@@ -1,6 +1,5 @@
 """The value at a point that the user chose. The user's choice overrides what labels say."""
 
-import unicodedata
 from datetime import date
 
 from reshipa.reader.extraction.candidates import (
@@ -10,7 +9,7 @@ from reshipa.reader.extraction.candidates import (
     sum_weights,
     weigh_digit_score,
 )
-from reshipa.reader.extraction.figure_roles import Role
+from reshipa.reader.extraction.figure_roles import TOTAL_ROLES, Role
 from reshipa.reader.extraction.figures import Figure, find_line_figures
 from reshipa.reader.extraction.names import clean_name, estimate_name_accuracy
 from reshipa.reader.extraction.printed_dates import find_printed_dates
@@ -41,7 +40,7 @@ def select_receipt_date(lines: list[Line], point: Point, today: date) -> list[Ca
     """Return the date that `point` is on, or that follows the label it is on."""
     dates = sorted(
         ((printed, line) for line in lines for printed in find_printed_dates(line, today)),
-        key=lambda pair: _get_distance(pair[1], pair[0].span, point),
+        key=lambda pair: (not pair[0].has_year, _get_distance(pair[1], pair[0].span, point)),
     )
     return rank_candidates(
         Evidence(
@@ -65,6 +64,8 @@ def _weigh_figure(figure: Figure) -> float:
         + sum_weights(
             (figure.has_currency_mark, 2.0),
             (figure.role is Role.UNRELATED, -2.0),
+            (figure.role is Role.UNKNOWN, -0.5),
+            (figure.role in TOTAL_ROLES, 1.0),
             (figure.value < 10, -2.0),
         )
     )
@@ -72,19 +73,8 @@ def _weigh_figure(figure: Figure) -> float:
 
 def _get_distance(line: Line, span: tuple[int, int], point: Point) -> float:
     """Return the distance along `line` from `point` to the characters at `span`."""
-    start, end = span
-    distance_before = _get_character_offset(line, start, point)
-    distance_after = -_get_character_offset(line, end, point)
+    box = line.get_segments(*span)[0].box
+    start, end = (box.get_offset(*line.locate_character(index))[0] for index in span)
+    position, _ = box.get_offset(*point)
     # A label stands before its value, so a value that ends before the point counts as farther.
-    return max(distance_before, 4 * distance_after, 0)
-
-
-def _get_character_offset(line: Line, index: int, point: Point) -> float:
-    (segment,) = line.get_segments(index, index)
-    text_before = line.text[:index].rpartition("\t")[2]
-    fraction = _count_columns(text_before) / max(1, _count_columns(segment.text))
-    return (fraction - 0.5) * segment.box.width - segment.box.get_offset(*point)[0]
-
-
-def _count_columns(text: str) -> int:
-    return sum(2 if unicodedata.east_asian_width(character) == "W" else 1 for character in text)
+    return max(start - position, 4 * (position - end), 0)

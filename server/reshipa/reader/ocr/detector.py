@@ -15,6 +15,9 @@ from reshipa.reader.ocr.weights import DETECTION_MODEL_PATH
 
 # The network takes sides that are multiples of this.
 _STRIDE = 32
+# These bound the memory of one detection.
+_MAX_PIXEL_COUNT = 600_000
+_MAX_SIDE = 4096
 
 
 class Detector:
@@ -34,16 +37,24 @@ class Detector:
             }
         )
 
-    def detect_boxes(self, image: Image, bounds: Bounds, scale: float) -> list[Box]:
+    def detect_boxes(
+        self, image: Image, bounds: Bounds, scale: float, is_sideways: bool
+    ) -> list[Box]:
         """Find the text within `bounds`, resized by `scale`. Boxes are in pixels of `image`."""
         origin = np.array(bounds[:2])
         extent = np.array(bounds[2:]) - origin
+        scale = min(scale, math.sqrt(_MAX_PIXEL_COUNT / extent.prod()), _MAX_SIDE / extent.max())
         width, height = (max(1, round(side * scale / _STRIDE)) * _STRIDE for side in extent)
         resized = image.resize((width, height), Resampling.BILINEAR, bounds, reducing_gap=1.5)
-        quadrilaterals = cast(TextDetOutput, self._engine(remove_seal(np.asarray(resized)))).boxes
-        if quadrilaterals is None:
+        pixels = remove_seal(np.asarray(resized))
+        # The model finds horizontal lines more reliably than vertical ones.
+        output = self._engine(np.rot90(pixels).copy() if is_sideways else pixels)
+        corners = cast(TextDetOutput, output).boxes
+        if corners is None:
             return []
-        return [_fit_box(points * extent / (width, height) + origin) for points in quadrilaterals]
+        if is_sideways:
+            corners = np.stack([width - corners[..., 1], corners[..., 0]], axis=-1)
+        return [_fit_box(points * extent / (width, height) + origin) for points in corners]
 
 
 def _fit_box(points: NDArray[np.float64]) -> Box:

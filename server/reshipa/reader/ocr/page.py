@@ -3,12 +3,8 @@
 from collections.abc import Callable, Iterable, Iterator
 from dataclasses import replace
 
-from PIL.Image import Image
-
 from reshipa.reader.box import Box
 from reshipa.reader.lines import Line, Segment
-from reshipa.reader.ocr.crop import crop_line
-from reshipa.reader.ocr.recognizer import Recognizer
 
 # Takes readings of one box until it is satisfied, and returns the one to keep.
 Vote = Callable[[Iterator[Segment]], Segment]
@@ -21,28 +17,30 @@ _PREFIX_ASPECT_RATIO = 3.5
 
 
 class Page:
-    def __init__(self, image: Image, rows: list[list[Box]], recognizer: Recognizer) -> None:
+    def __init__(
+        self, rows: list[list[Box]], recognize_box: Callable[[Box, float], Segment]
+    ) -> None:
         self.rows = rows
-        self._image = image
-        self._recognizer = recognizer
+        self._recognize_box = recognize_box
         self._segments: dict[Box, Segment] = {}
         self._verified_boxes: set[Box] = set()
+
+    @property
+    def boxes(self) -> list[Box]:
+        return [box for row in self.rows for box in row]
 
     @property
     def lines(self) -> list[Line]:
         return [self.get_line(row) for row in self.rows]
 
     def create_excerpt(self, rows: list[list[Box]]) -> "Page":
-        return Page(self._image, rows, self._recognizer)
+        return Page(rows, self._recognize_box)
 
     def get_line(self, row: list[Box]) -> Line:
         return Line(tuple(self._segments.get(box) or Segment(box) for box in row))
 
     def is_recognized(self, row: list[Box]) -> bool:
         return all(box in self._segments for box in row)
-
-    def is_verified(self, box: Box) -> bool:
-        return box in self._verified_boxes
 
     def recognize_boxes(self, boxes: Iterable[Box]) -> None:
         for box in boxes:
@@ -58,8 +56,9 @@ class Page:
 
     def verify_box(self, box: Box, vote: Vote) -> None:
         """Replace the reading of `box` by a `vote` over readings in different proportions."""
-        self._segments[box] = replace(vote(self._generate_readings(box)), box=box)
-        self._verified_boxes.add(box)
+        if box not in self._verified_boxes:
+            self._segments[box] = replace(vote(self._generate_readings(box)), box=box)
+            self._verified_boxes.add(box)
 
     def _generate_readings(self, box: Box) -> Iterator[Segment]:
         self.recognize_boxes([box])
@@ -69,6 +68,3 @@ class Page:
         for stretch, height_ratio in _VARIANTS:
             variant = replace(box, width=width, height=box.height * height_ratio)
             yield self._recognize_box(variant, stretch)
-
-    def _recognize_box(self, box: Box, stretch: float) -> Segment:
-        return Segment(box, *self._recognizer.recognize_line(crop_line(self._image, box, stretch)))

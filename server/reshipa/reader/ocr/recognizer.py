@@ -41,7 +41,7 @@ class Recognizer:
         channel = pixels.astype(np.float32) / 127.5 - 1
         (output,) = self._session.run(None, {"x": np.stack([channel] * 3)[np.newaxis]})
         probabilities = np.add.reduceat(
-            output[0].take(self._class_indices, axis=1), self._form_offsets, axis=1
+            np.asarray(output)[0].take(self._class_indices, axis=1), self._form_offsets, axis=1
         )
         # A Chinese form takes probability from its Japanese twin; this gives it back.
         frame_scores = probabilities.max(axis=1) / probabilities.sum(axis=1)
