@@ -19,7 +19,7 @@ function createAutoReadEdit(autoRead: AutoRead, field: FieldName, today: string)
 
 /**
  * Returns an edit for each empty row, and for each row that already has the value that was read,
- * which restores its region after a re-crop. No edit changes what a row says.
+ * which restores its region after a re-crop. No edit replaces another value.
  */
 export function listAutoReadEdits(
   autoRead: AutoRead,

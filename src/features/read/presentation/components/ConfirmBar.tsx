@@ -20,7 +20,7 @@ interface ConfirmBarProps {
   sendFlow: SendFlow;
 }
 
-/** Never scrolls, so the duplicate warning is on screen whenever the button is. */
+/** Holds the duplicate warning too, so that nobody reaches the button without seeing it. */
 export function ConfirmBar({ receiptId, editor, sendFlow }: ConfirmBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -1,3 +1,4 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -14,12 +15,18 @@ interface DuplicateWarningProps {
 
 export function DuplicateWarning({ receiptId, editor }: DuplicateWarningProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const previousParams = useNavigationState(({ routes }) => routes.at(-2)?.params);
   const openReceipt = useOpenReceipt();
   const [duplicate] = usePossibleDuplicates({ id: receiptId, ...editor.values });
 
   function openDuplicate(): void {
     editor.stopEditing();
-    openReceipt(duplicate);
+    // Two receipts link to each other, and a second form for one draft would make the first stale.
+    const isOpenBelow =
+      previousParams && 'receiptId' in previousParams && previousParams.receiptId === duplicate.id;
+    if (isOpenBelow) navigation.goBack();
+    else openReceipt(duplicate);
   }
 
   if (!duplicate) return null;

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import type { FieldName } from '@/features/receipts/domain/receipt';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
@@ -10,6 +11,7 @@ import { FieldInput } from './FieldInput';
 import { PayeeSuggestions } from './PayeeSuggestions';
 import { YenKeypad } from './YenKeypad';
 import { applyKeypadKey, type KeypadKey } from '../../domain/keypad';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { ReceiptEditor } from '../hooks/useReceiptEditor';
 
 interface FieldEditorProps {
@@ -22,9 +24,11 @@ interface FieldEditorProps {
 /** The content of a row while it is edited: the input, and the keypad or the suggestions. */
 export function FieldEditor({ field, editor, caption, message }: FieldEditorProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [isDirty, setIsDirty] = useState(false);
   const [keyPressCount, setKeyPressCount] = useState(0);
   const state = editor.fields[field];
+  const doneAction = { label: t('read.done'), onPress: editor.stopEditing };
 
   function handleChangeText(text: string): void {
     setIsDirty(true);
@@ -52,7 +56,11 @@ export function FieldEditor({ field, editor, caption, message }: FieldEditorProp
               onSubmitEditing={editor.stopEditing}
             />
           </View>
-          <Button variant="link" label={t('read.done')} onPress={editor.stopEditing} />
+          {hasLargeText ? (
+            <IconButton icon="check" {...doneAction} />
+          ) : (
+            <Button variant="link" {...doneAction} />
+          )}
         </View>
       </View>
       {message}

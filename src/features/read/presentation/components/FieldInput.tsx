@@ -10,9 +10,16 @@ import { getFontStyle, TEXT_VARIANTS } from '@/infrastructure/theme/typography';
 
 import type { FieldState } from '../hooks/useReceiptForm';
 
+/** At this scale ¥9,999,999 still fits on one line of a 320 pt phone. */
+export const MAX_AMOUNT_FONT_SCALE = 1.5;
+
 const INPUT_PROPS: Record<FieldName, TextInputProps> = {
   // The yen keypad replaces the soft keyboard. Pasting and a hardware keyboard still work.
-  amount: { showSoftInputOnFocus: false, selectTextOnFocus: true },
+  amount: {
+    showSoftInputOnFocus: false,
+    maxFontSizeMultiplier: MAX_AMOUNT_FONT_SCALE,
+    selectTextOnFocus: true,
+  },
   date: { enterKeyHint: 'done', selectTextOnFocus: true },
   payee: { enterKeyHint: 'done' },
 };

@@ -9,6 +9,7 @@ import { useIsTablet } from '@/infrastructure/theme/useIsTablet';
 import { FieldRow } from './FieldRow';
 import { KEYPAD_HEIGHT } from './YenKeypad';
 import { FIELD_NAMES } from '../../domain/fields';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { ReceiptEditor } from '../hooks/useReceiptEditor';
 
 /** The height of one edited row with its margins: a fixed part, and text at a font scale of 1. */
@@ -17,14 +18,16 @@ const ROW_TEXT_HEIGHT = 44;
 
 interface FieldListProps {
   editor: ReceiptEditor;
-  /** A notice above the rows. */
-  children: ReactNode;
+  header: ReactNode;
+  /** Fixed below the list, unless large text would then leave no room for the rows. */
+  footer: ReactNode;
 }
 
 /** The three rows. When they do not fit, as above a keyboard, the selected row stays in view. */
-export function FieldList({ editor, children }: FieldListProps): ReactNode {
+export function FieldList({ editor, header, footer }: FieldListProps): ReactNode {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const hasLargeText = useHasLargeText();
   const { fontScale } = useWindowDimensions();
   const scrollView = useRef<ScrollView>(null);
   const [height, setHeight] = useState(0);
@@ -39,30 +42,35 @@ export function FieldList({ editor, children }: FieldListProps): ReactNode {
   }, [selectedRowOffset, height, contentHeight]);
 
   return (
-    <View style={isTablet ? styles.tabletList : [styles.phoneList, { minHeight }]}>
-      <ScrollView
-        ref={scrollView}
-        testID="field-list"
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
-        keyboardShouldPersistTaps="always"
-        alwaysBounceVertical={false}
-        persistentScrollbar
-        contentContainerStyle={styles.content}
-      >
-        {children}
-        {FIELD_NAMES.map((field) => (
-          <View
-            key={field}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setRowOffsets((offsets) => ({ ...offsets, [field]: layout.y }))
-            }
-          >
-            <FieldRow field={field} editor={editor} />
+    <>
+      <View style={isTablet ? styles.tabletList : [styles.phoneList, { minHeight }]}>
+        <ScrollView
+          ref={scrollView}
+          testID="field-list"
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
+          keyboardShouldPersistTaps="always"
+          alwaysBounceVertical={false}
+          persistentScrollbar
+        >
+          <View style={styles.content}>
+            {header}
+            {FIELD_NAMES.map((field) => (
+              <View
+                key={field}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setRowOffsets((offsets) => ({ ...offsets, [field]: layout.y }))
+                }
+              >
+                <FieldRow field={field} editor={editor} />
+              </View>
+            ))}
           </View>
-        ))}
-      </ScrollView>
-    </View>
+          {hasLargeText && footer}
+        </ScrollView>
+      </View>
+      {!hasLargeText && footer}
+    </>
   );
 }
 

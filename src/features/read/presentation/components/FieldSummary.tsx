@@ -8,6 +8,7 @@ import { useTheme } from '@/infrastructure/theme/ThemeProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
 
 import { ConfidenceBadge } from './ConfidenceBadge';
+import { MAX_AMOUNT_FONT_SCALE } from './FieldInput';
 import type { FieldRowContent } from '../hooks/useFieldRowContent';
 import type { FieldState } from '../hooks/useReceiptForm';
 
@@ -71,6 +72,7 @@ export function FieldSummary({
             variant={isAmount ? 'headline' : 'subtitle'}
             weight="bold"
             color={isAmount ? 'primary' : 'text'}
+            maxFontSizeMultiplier={isAmount ? MAX_AMOUNT_FONT_SCALE : undefined}
           >
             {content.valueText}
           </AppText>

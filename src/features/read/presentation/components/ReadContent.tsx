@@ -30,10 +30,11 @@ export function ReadContent({ receipt }: { receipt: Receipt }): ReactNode {
         imagePane={<ImagePane image={image} editor={editor} onMenuPress={openMenu} />}
         isEditing={editor.editingField !== null}
       >
-        <FieldList editor={editor}>
-          <SendFailureNotice receipt={receipt} onRetry={sendFlow.retry} />
-        </FieldList>
-        <ConfirmBar receiptId={receipt.id} editor={editor} sendFlow={sendFlow} />
+        <FieldList
+          editor={editor}
+          header={<SendFailureNotice receipt={receipt} onRetry={sendFlow.retry} />}
+          footer={<ConfirmBar receiptId={receipt.id} editor={editor} sendFlow={sendFlow} />}
+        />
       </ReadLayout>
       <ReadMenu
         receipt={receipt}

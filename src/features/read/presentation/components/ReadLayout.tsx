@@ -8,6 +8,8 @@ import { useTheme } from '@/infrastructure/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/infrastructure/theme/tokens';
 import { useIsTablet } from '@/infrastructure/theme/useIsTablet';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
+
 interface ReadLayoutProps {
   imagePane: ReactNode;
   isEditing: boolean;
@@ -19,10 +21,11 @@ interface ReadLayoutProps {
 export function ReadLayout({ imagePane, isEditing, children }: ReadLayoutProps): ReactNode {
   const { colors } = useTheme();
   const isTablet = useIsTablet();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const imagePaneStyle = isTablet
     ? [styles.container, { paddingBottom: insets.bottom + SPACING.sm }]
-    : [styles.topPane, isEditing && styles.topPaneWhileEditing];
+    : [styles.topPane, (isEditing || hasLargeText) && styles.tallTopPane];
   // The margin keeps the dark background behind the whole status bar, whose text is light.
   const panelStyle = isTablet
     ? [styles.sidePanel, { marginTop: insets.top, backgroundColor: colors.background }]
@@ -55,6 +58,6 @@ const styles = StyleSheet.create({
   // The rows share the height with the image pane directly, and a rotation remounts nothing.
   bottomPanel: { display: 'contents' },
   topPane: { flexGrow: 1, flexShrink: 1, flexBasis: '34%', minHeight: 0, overflow: 'hidden' },
-  // The user copies from the image, so it takes the room of the rows that are not being edited.
-  topPaneWhileEditing: { flexBasis: '45%' },
+  // Where the rows must scroll anyway, the image that the user copies from gets more room.
+  tallTopPane: { flexBasis: '45%' },
 });

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform, ScrollView } from 'react-native';
 
 import { setOnline } from '@/testing/network';
 import { AMOUNT_READ } from '@/testing/receiptFactories';
@@ -120,6 +120,19 @@ describe('the yen keypad', () => {
     for (const key of keys) await pressButton(key);
 
     expect(getInput('amount')).toHaveDisplayValue(expectedText);
+  });
+
+  test('closes on Android Back', async () => {
+    await renderRead();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Type Amount');
+    platform.restore();
+
+    const [, handleBackPress] = addListener.mock.lastCall!;
+    await act(async () => handleBackPress());
+
+    expect(screen.queryByLabelText('Yen keypad')).not.toBeOnTheScreen();
   });
 });
 

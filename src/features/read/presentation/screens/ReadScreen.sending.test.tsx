@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { Dimensions } from 'react-native';
 
 import { NO_IMAGES } from '@/features/receipts/domain/receipt';
 import { AppError } from '@/features/sync/domain/appError';
@@ -123,6 +124,12 @@ describe('a possible duplicate', () => {
     expect(within(screen.getByTestId('field-list')).queryByText(DUPLICATE_WARNING)).toBeNull();
   });
 
+  test('scrolls together with Confirm at 200% text size', () => {
+    act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } }));
+
+    expect(screen.getByTestId('field-list')).toHaveTextContent(/same date and amount.*Confirm/);
+  });
+
   test('opens from the link', async () => {
     await pressButton('View');
 
@@ -134,6 +141,16 @@ describe('a possible duplicate', () => {
 
     expect(screen.queryByText(DUPLICATE_WARNING)).not.toBeOnTheScreen();
   });
+});
+
+test('the link of a duplicate draft leads back instead of opening a second form', async () => {
+  const account = createTestAccount();
+  await account.addReceipt({ payee: 'ひので書房' });
+  await renderRead({}, { account });
+  await pressButton('View');
+  await pressButton('View');
+
+  expect(screen.getAllByTestId('payee-row', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 describe('a failed send', () => {

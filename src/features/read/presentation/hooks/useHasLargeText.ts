@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_BAR_FONT_SCALE } from '@/infrastructure/theme/tokens';
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+}
