@@ -51,7 +51,7 @@ function BrowserCameraPreview({
       if (cameraFault === 'captureHangs') await new Promise(() => undefined);
       const photo =
         scene === 'file' ? await pickImageFile() : (drawing ?? (await drawScene(scene))).photo;
-      return URL.createObjectURL(await zoomPhoto(photo, zoomFactor));
+      return { uri: URL.createObjectURL(await zoomPhoto(photo, zoomFactor)) };
     },
     async focusAtPoint(point) {
       window.cameraFocusPoint = point;

@@ -31,7 +31,7 @@ export function createFakeCamera({
     Preview,
     getPermission: jest.fn(async () => permission),
     requestPermission: jest.fn(async (): Promise<CameraPermission> => 'granted'),
-    takePhoto: jest.fn(async () => writeTestFile(drawReceiptPhoto())),
+    takePhoto: jest.fn(async () => ({ uri: writeTestFile(drawReceiptPhoto()) })),
     focusAtPoint: jest.fn(async () => undefined),
   };
   return camera;

@@ -2,7 +2,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { requireNativeModule } from 'expo';
 import { createRef, useImperativeHandle } from 'react';
-import { Platform, View } from 'react-native';
+import { Dimensions, Platform, View } from 'react-native';
 
 import { deviceCamera } from './camera';
 
@@ -71,7 +71,14 @@ it('passes a focus point to the native view', async () => {
 });
 
 it('returns the URI of a photo', async () => {
-  expect(await renderPreview().ref.current.takePhoto()).toBe('file:///cache/photo.jpg');
+  const { uri } = await renderPreview().ref.current.takePhoto();
+  expect(uri).toBe('file:///cache/photo.jpg');
+});
+
+it('returns the shape of the preview only on Android', async () => {
+  Dimensions.set({ window: { width: 400, height: 800, scale: 3, fontScale: 1 } });
+  const { visibleAspectRatio } = await renderPreview().ref.current.takePhoto();
+  expect(visibleAspectRatio).toBe(Platform.OS === 'android' ? 0.5 : undefined);
 });
 
 it('reports readiness', async () => {

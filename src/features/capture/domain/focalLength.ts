@@ -11,8 +11,8 @@ export function getExifFocalLengthMm(exif: Record<string, unknown> | null | unde
 }
 
 /**
- * A 35 mm equivalent refers to the diagonal. iOS trims the short side of a photo to the shape of
- * the preview, which shortens the diagonal and so lengthens the equivalent.
+ * A 35 mm equivalent refers to the diagonal. Trimming a photo to the shape of the preview
+ * shortens the diagonal and so lengthens the equivalent.
  */
 export function getPhotoFocalLengthMm(lensFocalLengthMm: number, { width, height }: Size): number {
   const sensorDiagonal = Math.max(width, height) * SENSOR_DIAGONAL_RATIO;

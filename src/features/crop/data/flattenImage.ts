@@ -2,7 +2,7 @@ import { ImageFormat, type SkData } from '@shopify/react-native-skia';
 
 import type { WorkletRunner } from '@/infrastructure/device/workletRunner';
 
-import { getOutputSizes, type OutputKind } from './imageSizes';
+import { getOutputSizes, getWarpSize, type OutputKind } from './imageSizes';
 import type { Photo } from './photo';
 import { decodeImage, resizeImage, warpImage, withDisposal } from './skiaImages';
 import { withFileData } from './withFileData';
@@ -18,13 +18,11 @@ const JPEG_QUALITIES = { reading: 90, upload: 80, thumbnail: 80 };
 function renderOutputs(
   jpeg: SkData,
   homography: Homography,
-  flattenedSize: Size,
+  warpSize: Size,
   outputSizes: Record<OutputKind, Size>,
 ): FlattenedImages {
   'worklet';
-  let image = withDisposal(decodeImage(jpeg), (photo) =>
-    warpImage(photo, homography, flattenedSize),
-  );
+  let image = withDisposal(decodeImage(jpeg), (photo) => warpImage(photo, homography, warpSize));
 
   // Each output is resized from the previous one, so the calls go from largest to smallest.
   function encodeOutput(kind: OutputKind): Uint8Array {
@@ -57,9 +55,10 @@ export async function flattenImage(
   focalLengthMm: number,
 ): Promise<FlattenedImages> {
   const flattenedSize = getFlattenedSize(corners, photo.size, focalLengthMm);
-  const homography = getFlatteningHomography(corners, photo.size, flattenedSize);
   const outputSizes = getOutputSizes(flattenedSize);
+  const warpSize = getWarpSize(flattenedSize, outputSizes.reading);
+  const homography = getFlatteningHomography(corners, photo.size, warpSize);
   return withFileData(photo.uri, (jpeg) =>
-    workletRunner.run(renderOutputs, jpeg, homography, flattenedSize, outputSizes),
+    workletRunner.run(renderOutputs, jpeg, homography, warpSize, outputSizes),
   );
 }

@@ -1,4 +1,4 @@
-import { getOutputSizes, limitPixelCount } from './imageSizes';
+import { getOutputSizes, getWarpSize, limitPixelCount } from './imageSizes';
 
 describe('limitPixelCount', () => {
   it('keeps a 12 MP photo', () => {
@@ -33,5 +33,20 @@ describe('getOutputSizes', () => {
   it('never enlarges', () => {
     const size = { width: 100, height: 150 };
     expect(getOutputSizes(size)).toEqual({ reading: size, upload: size, thumbnail: size });
+  });
+});
+
+describe('getWarpSize', () => {
+  const readingSize = { width: 1400, height: 1750 };
+
+  it('is the reading size for a reduction by less than 2', () => {
+    expect(getWarpSize({ width: 2000, height: 2500 }, readingSize)).toEqual(readingSize);
+  });
+
+  it('is twice the reading size for a larger reduction', () => {
+    expect(getWarpSize({ width: 3000, height: 3750 }, readingSize)).toEqual({
+      width: 2800,
+      height: 3500,
+    });
   });
 });

@@ -37,3 +37,12 @@ export function getOutputSizes(flattenedSize: Size): Record<OutputKind, Size> {
   const upload = limitLongSide(reading, UPLOAD_LONG_SIDE_PX);
   return { reading, upload, thumbnail: limitShortSide(upload, THUMBNAIL_SHORT_SIDE_PX) };
 }
+
+/**
+ * Returns the size at which to apply the perspective transform. Bilinear sampling skips pixels
+ * when it shrinks by 2 or more, so a larger reduction is finished by exact halving afterwards.
+ */
+export function getWarpSize(flattenedSize: Size, readingSize: Size): Size {
+  const factor = 2 ** Math.floor(Math.log2(flattenedSize.width / readingSize.width));
+  return { width: readingSize.width * factor, height: readingSize.height * factor };
+}

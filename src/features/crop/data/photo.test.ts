@@ -44,6 +44,16 @@ describe('normalizePhoto', () => {
     expect(photo.previewUri).toBe(photo.uri);
   });
 
+  it('trims a portrait photo to what the preview showed', async () => {
+    const photo = await normalizePhoto(writePhoto(300, 400), 0.5);
+    expect(photo.size).toEqual({ width: 200, height: 400 });
+  });
+
+  it('does not trim a photo from a phone that was held sideways', async () => {
+    const photo = await normalizePhoto(writePhoto(400, 300), 0.5);
+    expect(photo.size).toEqual({ width: 400, height: 300 });
+  });
+
   it('releases every native image', async () => {
     await normalizePhoto(writePhoto(100, 4096));
     expect(unreleasedObjects.size).toBe(0);

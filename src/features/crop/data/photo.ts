@@ -1,4 +1,9 @@
-import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageRef,
+  SaveFormat,
+} from 'expo-image-manipulator';
 
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
 
@@ -15,30 +20,50 @@ export interface Photo {
 
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.92 };
 
-async function renderImage(source: string | ImageRef, size?: Size): Promise<ImageRef> {
+type Transform = (context: ImageManipulatorContext) => ImageManipulatorContext;
+
+/** The caller must release the result. */
+export async function renderImage(
+  source: string | ImageRef,
+  transform?: Transform,
+): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
-    return await (size ? context.resize(size) : context).renderAsync();
+    return await (transform?.(context) ?? context).renderAsync();
   } finally {
     context.release();
   }
 }
 
-/** Accepts any image that the platform decodes, such as HEIC, and writes temporary files. */
-export async function normalizePhoto(sourceUri: string): Promise<Photo> {
+/**
+ * Accepts any image that the platform decodes, such as HEIC, and writes temporary files. The
+ * sides of a portrait photo are trimmed to `visibleAspectRatio`, which is width divided by height.
+ */
+export async function normalizePhoto(
+  sourceUri: string,
+  visibleAspectRatio = Infinity,
+): Promise<Photo> {
   let image = await renderImage(sourceUri);
 
-  // Each resize replaces `image`, so that a 48 MP bitmap is released as early as possible.
+  // Each step replaces `image`, so that a 48 MP bitmap is released as early as possible.
+  async function applyTransform(transform: Transform): Promise<void> {
+    const transformedImage = await renderImage(image, transform);
+    image.release();
+    image = transformedImage;
+  }
+
   async function saveJpeg(size: Size): Promise<string> {
-    if (size.width !== image.width || size.height !== image.height) {
-      const resizedImage = await renderImage(image, size);
-      image.release();
-      image = resizedImage;
-    }
+    if (size.width !== image.width) await applyTransform((context) => context.resize(size));
     return (await image.saveAsync(JPEG_OPTIONS)).uri;
   }
 
   try {
+    const { width, height } = image;
+    const margin = Math.floor((width - height * visibleAspectRatio) / 2);
+    if (height > width && margin > 0) {
+      const region = { originX: margin, originY: 0, width: width - 2 * margin, height };
+      await applyTransform((context) => context.crop(region));
+    }
     const size = limitPixelCount(image);
     const previewSize = getPreviewSize(size);
     const uri = await saveJpeg(size);

@@ -58,7 +58,7 @@ export function resizeImage(image: SkImage, size: Size): SkImage {
   });
 }
 
-/** Skia uses no mipmaps under perspective, so `homography` must not shrink `image`. */
+/** Skia uses no mipmaps under perspective, so `homography` must shrink by less than 2. */
 export function warpImage(image: SkImage, homography: Homography, size: Size): SkImage {
   return withDisposal(createSurface(size), (surface) => {
     const canvas = surface.getCanvas();

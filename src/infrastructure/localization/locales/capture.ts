@@ -12,6 +12,7 @@ export const capture = defineMessages({
     importing: '写真を読み込んでいます…',
     captureFailed: '撮影できませんでした。\nもう一度お試しください。',
     importFailed: 'この写真は読み込めませんでした。\n別の写真をお選びください。',
+    photoTooLarge: '写真が大きすぎます。\n7,000万画素以下の写真をお選びください。',
     tips: {
       glare: '照明の反射を避けましょう',
       background: '無地で濃い色の上に置きましょう',
@@ -46,6 +47,7 @@ export const capture = defineMessages({
     importing: 'Loading the photo…',
     captureFailed: 'Could not take the photo. Please try again.',
     importFailed: 'Could not open that photo. Please choose another.',
+    photoTooLarge: 'That photo is too large. Please choose one of 70 megapixels or less.',
     tips: {
       glare: 'Avoid glare from lights',
       background: 'Use a plain, dark background',
@@ -55,20 +57,18 @@ export const capture = defineMessages({
     },
     permissionRequest: {
       title: 'Photograph your receipts',
-      message:
-        'Reshipa reads the amount, date and payee from a photo. Next, your device asks about camera access.',
+      message: 'Reshipa needs the camera to read the amount, date and payee.',
       action: 'Continue',
     },
     permissionDenied: {
       title: 'Camera access is off',
-      message: 'To photograph receipts, allow Reshipa to use the camera in your device settings.',
+      message: 'To photograph receipts, allow the camera in your device settings.',
       openSettings: 'Open settings',
       askAgain: 'Ask me again',
     },
     unavailable: {
       title: 'Camera unavailable',
-      message:
-        'No camera was found, or another app is using it. You can still choose a saved photo.',
+      message: 'No camera was found, or another app is using it.',
     },
   },
 });

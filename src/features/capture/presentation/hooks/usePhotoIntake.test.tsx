@@ -3,7 +3,7 @@ import { impactAsync } from 'expo-haptics';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
-import { drawReceiptPhoto, loadSkia, writeTestFile } from '@/testing/images/testImages';
+import { drawReceiptPhoto, loadSkia, PHOTO_SIZE, writeTestFile } from '@/testing/images/testImages';
 
 import { pressButton, renderLiveCapture } from '../testing/captureTestSupport';
 
@@ -19,10 +19,10 @@ function findDetectedCrop() {
   return screen.findByRole('button', { name: 'Use', disabled: false });
 }
 
-function selectLibraryFile(bytes) {
+function selectLibraryFile(bytes, size = PHOTO_SIZE) {
   launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
-    assets: [{ uri: writeTestFile(bytes) }],
+    assets: [{ uri: writeTestFile(bytes), ...size }],
   });
 }
 
@@ -43,10 +43,14 @@ describe('the shutter', () => {
 
   it('is disabled while capturing', async () => {
     const { camera } = await renderLiveCapture();
-    camera.takePhoto.mockReturnValue(new Promise(() => {}));
+    let finishCapture;
+    camera.takePhoto.mockReturnValue(new Promise((resolve) => (finishCapture = resolve)));
     await pressButton('Shutter');
     await screen.findByText('Taking the photo…');
     expect(screen.getByRole('button', { name: 'Shutter' })).toBeDisabled();
+
+    finishCapture({ uri: writeTestFile(drawReceiptPhoto()) });
+    await findDetectedCrop();
   });
 
   it('takes one photo for a double tap', async () => {
@@ -61,7 +65,7 @@ describe('the shutter', () => {
   it("deletes the camera's file after intake", async () => {
     const { account, camera } = await renderLiveCapture();
     const cameraUri = writeTestFile(drawReceiptPhoto());
-    camera.takePhoto.mockResolvedValue(cameraUri);
+    camera.takePhoto.mockResolvedValue({ uri: cameraUri });
     await pressButton('Shutter');
     await findDetectedCrop();
     expect(account.imageFiles.deletedTemporaryUris).toEqual([cameraUri]);
@@ -113,6 +117,13 @@ describe('the photo library', () => {
     closePicker({ canceled: true, assets: null });
     await screen.findByRole('button', { name: 'Shutter', disabled: false });
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('refuses a 200 MP photo', async () => {
+    await renderLiveCapture();
+    selectLibraryFile(drawReceiptPhoto(), { width: 12_240, height: 16_320 });
+    await pressButton('Choose from photos');
+    expect(await screen.findByText(/70 megapixels/)).toBeOnTheScreen();
   });
 
   it('reports a file that is not an image', async () => {

@@ -8,7 +8,12 @@ import { useAppServices } from '@/infrastructure/device/AppServices';
 import type { CameraHandle } from '@/infrastructure/device/camera';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
-import { pickLibraryPhoto, type SourcePhoto, takeCameraPhoto } from '../../data/photoSources';
+import {
+  PhotoTooLargeError,
+  pickLibraryPhoto,
+  type SourcePhoto,
+  takeCameraPhoto,
+} from '../../data/photoSources';
 import { getPhotoFocalLengthMm } from '../../domain/focalLength';
 
 type IntakeActivity = 'capturing' | 'importing';
@@ -39,7 +44,7 @@ export function usePhotoIntake(): PhotoIntake {
       }
       const source = await getSourcePhoto();
       if (source === null) return;
-      const photo = await normalizePhoto(source.uri).finally(() =>
+      const photo = await normalizePhoto(source.uri, source.visibleAspectRatio).finally(() =>
         imageFiles.deleteTemporaryFile(source.uri),
       );
       const focalLengthMm = getPhotoFocalLengthMm(source.lensFocalLengthMm, photo.size);
@@ -54,6 +59,7 @@ export function usePhotoIntake(): PhotoIntake {
 
   function getErrorMessage(): string {
     if (getErrorCode(error) === 'storage_full') return t('errors.codes.storage_full');
+    if (error instanceof PhotoTooLargeError) return t('capture.photoTooLarge');
     return t(
       variables?.activity === 'importing' ? 'capture.importFailed' : 'capture.captureFailed',
     );
@@ -64,6 +70,7 @@ export function usePhotoIntake(): PhotoIntake {
     errorMessage: isError ? getErrorMessage() : null,
     capturePhoto: (camera, zoomFactor) =>
       mutate({ activity: 'capturing', getSourcePhoto: () => takeCameraPhoto(camera, zoomFactor) }),
-    importPhoto: () => mutate({ activity: 'importing', getSourcePhoto: pickLibraryPhoto }),
+    importPhoto: () =>
+      mutate({ activity: 'importing', getSourcePhoto: () => pickLibraryPhoto(imageFiles) }),
   };
 }

@@ -23,9 +23,13 @@ async function saveDraft(account) {
 
 describe('detection', () => {
   it('disables Use while it runs', async () => {
-    await renderCrop(() => new Promise(() => {}));
+    let finishDetection;
+    await renderCrop(() => new Promise((resolve) => (finishDetection = resolve)));
     expect(screen.getByText('Finding the receipt…')).toBeOnTheScreen();
     expect(getButton('Use')).toBeDisabled();
+
+    finishDetection({ corners: PAPER_CORNERS, hint: null });
+    await screen.findByRole('button', { name: 'Use', disabled: false });
   });
 
   it('puts the handles on the detected corners', async () => {
