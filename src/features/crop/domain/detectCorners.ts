@@ -12,10 +12,12 @@ import {
   type Corners,
   FULL_FRAME_CORNERS,
   getDistance,
+  getSignedArea,
   isConvexClockwise,
   mapCorners,
   type Quadrilateral,
   shiftCorners,
+  type Size,
 } from './geometry';
 import type { RgbaImage } from './image';
 
@@ -26,6 +28,7 @@ export interface PaperDetection {
 }
 
 const MIN_IMAGE_SIDE_PX = 32;
+const MIN_CROPPED_AREA_FRACTION = 0.9;
 const MIN_LOG_ODDS = -1;
 /** How far a corner may lie outside the photo, as a fraction of its size, and count as inside. */
 const FRAME_TOLERANCE = 0.015;
@@ -35,6 +38,11 @@ function selectCandidate(evidence: Evidence): Candidate | null {
   const scores = candidates.map((candidate) => scoreCandidate(candidate, evidence));
   const bestScore = Math.max(...scores);
   return bestScore >= MIN_LOG_ODDS ? candidates[scores.indexOf(bestScore)] : null;
+}
+
+/** A scan or an earlier crop can keep slivers of background along its borders. */
+function isAlreadyCropped({ corners }: Candidate, { width, height }: Size): boolean {
+  return getSignedArea(corners) >= MIN_CROPPED_AREA_FRACTION * width * height;
 }
 
 /** Starts at the side that points most nearly to the right, so that flattening turns the least. */
@@ -51,9 +59,10 @@ export function detectPaper(image: RgbaImage): PaperDetection | null {
   const evidence = collectEvidence(createWorkingImage(image));
   const candidate = selectCandidate(evidence);
   if (!candidate) return null;
-  const isFrameSide = candidate.sides.map(({ isFrame }) => isFrame);
-  if (!isFrameSide.includes(false)) return { corners: FULL_FRAME_CORNERS, isTruncated: false };
+  if (isAlreadyCropped(candidate, evidence.size))
+    return { corners: FULL_FRAME_CORNERS, isTruncated: false };
 
+  const isFrameSide = candidate.sides.map(({ isFrame }) => isFrame);
   const coarseOutline = mapCorners(candidate.corners, ({ x, y }) => ({
     x: (x * image.width) / evidence.size.width,
     y: (y * image.height) / evidence.size.height,

@@ -1,24 +1,14 @@
-import { type Corners, getDistance, mapCorners, type Size, toPixelCoordinates } from './geometry';
-import { getUnitSquareHomography, type Homography } from './homography';
+import { type Corners, getDistance, type Size, toPixelCoordinates } from './geometry';
+import { DEFAULT_FOCAL_LENGTH_MM, recoverPaperShape } from './perspective';
 
-/** The main camera of most phones, as a 35 mm equivalent. Multiply it by the zoom factor. */
-export const DEFAULT_FOCAL_LENGTH_MM = 26;
+export { DEFAULT_FOCAL_LENGTH_MM };
 
-const FULL_FRAME_DIAGONAL_MM = 43.27;
 /** Standard deviation of ln(actual focal length / assumed focal length). */
 const LOG_FOCAL_LENGTH_DEVIATION = 0.25;
 const MAX_LOG_FOCAL_LENGTH_RATIO = 1;
 const LOG_FOCAL_LENGTH_STEP = 0.01;
 /** Standard deviation of the cosine between the paper's axes, from corner error and uneven cuts. */
 const AXIS_COSINE_DEVIATION = 0.012;
-
-/** Back-projects the paper's two axes into camera space (Zhang and He's whiteboard method). */
-function measurePaperAxes([a, b, , d, e, , g, h]: Homography, focalLengthPx: number) {
-  const width = Math.hypot(a, d, g * focalLengthPx);
-  const height = Math.hypot(b, e, h * focalLengthPx);
-  const cosine = (a * b + d * e + g * h * focalLengthPx ** 2) / (width * height);
-  return { aspectRatio: width / height, cosine };
-}
 
 /**
  * Returns the paper's physical width divided by its height.
@@ -31,21 +21,18 @@ export function estimateAspectRatio(
   photoSize: Size,
   focalLengthMm: number = DEFAULT_FOCAL_LENGTH_MM,
 ): number {
-  const centeredCorners = mapCorners(corners, ({ x, y }) => ({ x: x - 0.5, y: y - 0.5 }));
-  const homography = getUnitSquareHomography(toPixelCoordinates(centeredCorners, photoSize));
-  const priorFocalLengthPx =
-    (focalLengthMm / FULL_FRAME_DIAGONAL_MM) * Math.hypot(photoSize.width, photoSize.height);
-
+  const outline = toPixelCoordinates(corners, photoSize);
   let best = { cost: Infinity, aspectRatio: 1 };
   for (
     let logRatio = -MAX_LOG_FOCAL_LENGTH_RATIO;
     logRatio <= MAX_LOG_FOCAL_LENGTH_RATIO;
     logRatio += LOG_FOCAL_LENGTH_STEP
   ) {
-    const axes = measurePaperAxes(homography, priorFocalLengthPx * Math.exp(logRatio));
+    const shape = recoverPaperShape(outline, photoSize, focalLengthMm * Math.exp(logRatio));
     const cost =
-      (axes.cosine / AXIS_COSINE_DEVIATION) ** 2 + (logRatio / LOG_FOCAL_LENGTH_DEVIATION) ** 2;
-    if (cost < best.cost) best = { cost, aspectRatio: axes.aspectRatio };
+      (shape.axisCosine / AXIS_COSINE_DEVIATION) ** 2 +
+      (logRatio / LOG_FOCAL_LENGTH_DEVIATION) ** 2;
+    if (cost < best.cost) best = { cost, aspectRatio: shape.aspectRatio };
   }
   return best.aspectRatio;
 }

@@ -10,7 +10,7 @@ import { selectTopWeighted } from '../statistics';
 import type { Evidence } from './evidence';
 import { findIntersection, getOvershoot, getSupport, type Intersection } from './intersections';
 import { getCosine, getSides, type Line } from './line';
-import { getShapePenalty } from './shapePenalty';
+import { getColorPenalty, getShapePenalty } from './candidatePenalties';
 
 export interface CandidateSide {
   /** True when the side is a border of the photo and not an edge in it. */
@@ -43,10 +43,10 @@ interface Connector {
   onSecond: Intersection;
 }
 
-const MAX_CANDIDATE_COUNT = 36;
+const MAX_CANDIDATE_COUNT = 28;
 const MIN_OPPOSITE_COSINE = 0.8;
 const MIN_SIDE_LENGTH_PX = 20;
-const MIN_CANDIDATE_WEIGHT = 0;
+const MIN_CANDIDATE_WEIGHT = -0.7;
 const MIN_SIDE_SCORE = 0.05;
 const FRAME_SIDE_SCORE = 0.15;
 const OVERSHOOT_PENALTY = 0.6;
@@ -127,7 +127,9 @@ function findCandidatesBetween(
         right.onSecond.point,
         left.onSecond.point,
       ];
-      const weight = edgeScore - getShapePenalty(corners, evidence);
+      const shapeScore = edgeScore - getShapePenalty(corners, evidence);
+      if (shapeScore <= minWeight) continue;
+      const weight = shapeScore - getColorPenalty(corners, evidence);
       if (weight <= minWeight) continue;
       const firstSide = createSide(false, left.onFirst, right.onFirst);
       const secondSide = createSide(isSecondFrame, left.onSecond, right.onSecond);

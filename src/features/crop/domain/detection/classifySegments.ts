@@ -14,9 +14,9 @@ const NEAR_OFFSET_PX = 3;
 const FAR_OFFSET_PX = 9;
 const HALF_SATURATION_DISTANCE = 0.04;
 /** The estimated paper color can be wrong, so no segment loses all of its weight. */
-const MIN_WEIGHT_FACTOR = 0.2;
+const MIN_WEIGHT_FACTOR = 0.1;
 /** White paper on a white desk has an edge but no color step. */
-const MIN_STEP_FACTOR = 0.3;
+const MIN_STEP_FACTOR = 0.2;
 const MIN_PRINT_DENSITY = 0.1;
 const MIN_PRINT_SIMILARITY = 0.4;
 

@@ -15,7 +15,7 @@ export interface SurfaceColor {
 export const LUMA_OFFSET = 30;
 
 /** The differences at which two colors are half similar. */
-const CHROMA_TOLERANCE = 0.08;
+const CHROMA_TOLERANCE = 0.065;
 const LUMA_TOLERANCE = 0.35;
 
 export function getPixelColor(image: RgbaImage, x: number, y: number): SurfaceColor {

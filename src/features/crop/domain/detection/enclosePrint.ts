@@ -3,13 +3,20 @@
 import { getDistance, getSignedArea, mapCorners, type Quadrilateral } from '../geometry';
 import { getLuma, type RgbaImage } from '../image';
 import { getChromaDistance, getLumaContrast, getPixelColor, type SurfaceColor } from './color';
-import { getPoint, getSides, intersectLines, type Line } from './line';
+import { createLine, getPoint, getSides, intersectLines, type Line } from './line';
+
+interface CutStroke {
+  /** Position along the side, 0–1. */
+  fraction: number;
+  /** How far the side must move outwards there, in pixels. */
+  shift: number;
+}
 
 /** A stroke is darker than this fraction of the paper at `STROKE_RADIUS_PX` on both sides. */
 const MAX_STROKE_LUMA_RATIO = 0.72;
 const STROKE_RADIUS_PX = 3;
 const MAX_PAPER_CHROMA_DISTANCE = 0.07;
-const MAX_PAPER_SHADING = 0.45;
+const MAX_PAPER_SHADING = 0.55;
 const MIN_STROKE_COUNT = 2;
 /** Print that is separated from the side by a gap must be a row of text, not a few specks. */
 const MIN_DETACHED_STROKE_COUNT = 8;
@@ -24,13 +31,13 @@ function hasPaperColor(color: SurfaceColor, paperColor: SurfaceColor): boolean {
   );
 }
 
-/** Counts the strokes of print that the first `length` pixels of `line` cut through. */
-function countStrokes(
+/** The positions of the strokes of print that the first `length` pixels of `line` cut through. */
+function findStrokes(
   image: RgbaImage,
   line: Line,
   length: number,
   paperColor: SurfaceColor,
-): number {
+): number[] {
   const lumas: number[] = [];
   for (let position = 0; position < length; position++) {
     lumas.push(
@@ -42,25 +49,63 @@ function countStrokes(
     return hasPaperColor(getPixelColor(image, x, y), paperColor);
   };
 
-  let strokeCount = 0;
+  const positions: number[] = [];
   for (let position = STROKE_RADIUS_PX; position < length - STROKE_RADIUS_PX; position++) {
     const before = position - STROKE_RADIUS_PX;
     const after = position + STROKE_RADIUS_PX;
     const minPaperLuma = lumas[position] / MAX_STROKE_LUMA_RATIO;
     if (lumas[before] <= minPaperLuma || lumas[after] <= minPaperLuma) continue;
     if (!isPaperAt(before) || !isPaperAt(after)) continue;
-    strokeCount++;
+    positions.push(position);
     position = after;
   }
-  return strokeCount;
+  return positions;
 }
 
-function shiftOutwards(side: Line, distance: number): Line {
-  const { x, y } = getPoint(side, 0, -distance);
-  return { x, y, directionX: side.directionX, directionY: side.directionY };
+function shiftOutwards(side: Line, length: number, startShift: number, endShift: number): Line {
+  return createLine(getPoint(side, 0, -startShift), getPoint(side, length, -endShift));
 }
 
-/** Moves each side outwards until it cuts no print, as a straight side of curled paper would. */
+/** Scans outwards from `side` for as long as print continues. */
+function findCutPrint(
+  image: RgbaImage,
+  side: Line,
+  length: number,
+  maxShift: number,
+  paperColor: SurfaceColor,
+): CutStroke[] {
+  const strokes: CutStroke[] = [];
+  let shift = 0;
+  for (
+    let offset = 0;
+    offset <= Math.min(maxShift, shift + MAX_ROW_GAP_PX);
+    offset += OFFSET_STEP_PX
+  ) {
+    const positions = findStrokes(
+      image,
+      shiftOutwards(side, length, offset, offset),
+      length,
+      paperColor,
+    );
+    if (positions.length < (offset === shift ? MIN_STROKE_COUNT : MIN_DETACHED_STROKE_COUNT))
+      continue;
+    shift = offset + OFFSET_STEP_PX;
+    for (const position of positions) strokes.push({ fraction: position / length, shift });
+  }
+  return strokes;
+}
+
+/** Moves both ends of `side` or only one, whichever clears `strokes` with the least added area. */
+function clearStrokes(side: Line, length: number, strokes: CutStroke[]): Line {
+  const both = Math.max(0, ...strokes.map(({ shift }) => shift));
+  const startOnly = Math.max(0, ...strokes.map(({ shift, fraction }) => shift / (1 - fraction)));
+  const endOnly = Math.max(0, ...strokes.map(({ shift, fraction }) => shift / fraction));
+  if (startOnly < Math.min(2 * both, endOnly)) return shiftOutwards(side, length, startOnly, 0);
+  if (endOnly < 2 * both) return shiftOutwards(side, length, 0, endOnly);
+  return shiftOutwards(side, length, both, both);
+}
+
+/** Moves each side outwards until it cuts no print, which the chord of a curled edge can do. */
 export function enclosePrint(
   image: RgbaImage,
   corners: Quadrilateral,
@@ -69,17 +114,7 @@ export function enclosePrint(
   const maxShift = MAX_EXPANSION_FRACTION * Math.sqrt(getSignedArea(corners));
   const sides = getSides(corners).map((side, index) => {
     const length = getDistance(corners[index], corners[(index + 1) % 4]);
-    let shift = 0;
-    for (
-      let offset = 0;
-      offset <= Math.min(maxShift, shift + MAX_ROW_GAP_PX);
-      offset += OFFSET_STEP_PX
-    ) {
-      const strokeCount = countStrokes(image, shiftOutwards(side, offset), length, paperColor);
-      const minCount = offset === shift ? MIN_STROKE_COUNT : MIN_DETACHED_STROKE_COUNT;
-      if (strokeCount >= minCount) shift = offset + OFFSET_STEP_PX;
-    }
-    return shiftOutwards(side, shift);
+    return clearStrokes(side, length, findCutPrint(image, side, length, maxShift, paperColor));
   });
   return mapCorners(corners, (_, index) => intersectLines(sides[(index + 3) % 4], sides[index]));
 }

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Point } from '../geometry';
-import { getQuantile, getSum } from '../statistics';
+import { getSum } from '../statistics';
 import type { SurfaceColor } from './color';
 import { sampleSurface, type Surface, SURFACE_SCALE, type SurfaceSample } from './surface';
 
@@ -15,14 +15,11 @@ export interface PrintEstimate {
   inkPoints: InkPoint[];
   center: Point;
   paperColor: SurfaceColor;
-  /** The luma of the bright surfaces in the photo, as a measure of its exposure. */
-  highlightLuma: number;
 }
 
 const GRID_STEP_PX = 7;
 const MIN_INK_DENSITY = 0.2;
 const CENTER_BIAS = 8;
-const HIGHLIGHT_QUANTILE = 0.93;
 
 function getWeightedMedian(points: InkPoint[], getValue: (point: InkPoint) => number): number {
   const sorted = [...points].sort((first, second) => getValue(first) - getValue(second));
@@ -46,11 +43,9 @@ export function locatePrint(surface: Surface): PrintEstimate {
   const inkPoints = [
     createInkPoint(width / 2, height / 2, sampleSurface(surface, width / 2, height / 2)),
   ];
-  const lumas: number[] = [];
   for (let y = GRID_STEP_PX / 2; y < height; y += GRID_STEP_PX) {
     for (let x = GRID_STEP_PX / 2; x < width; x += GRID_STEP_PX) {
       const sample = sampleSurface(surface, x, y);
-      lumas.push(sample.luma);
       if (sample.ink > MIN_INK_DENSITY) inkPoints.push(createInkPoint(x, y, sample));
     }
   }
@@ -65,6 +60,5 @@ export function locatePrint(surface: Surface): PrintEstimate {
       warmth: getWeightedMedian(inkPoints, ({ sample }) => sample.warmth),
       tint: getWeightedMedian(inkPoints, ({ sample }) => sample.tint),
     },
-    highlightLuma: getQuantile(lumas, HIGHLIGHT_QUANTILE),
   };
 }

@@ -14,18 +14,13 @@ const MAX_SEGMENT_COUNT = 260;
 const MAX_LINE_COUNT = 48;
 const MAX_MERGE_SINE = 0.14;
 const MAX_MERGE_OFFSET_PX = 3;
-const MAX_GAP_PX = 50;
 const MAX_PARALLEL_SINE = 0.2;
 const PARALLEL_PENALTY = 0.3;
 
-function canMerge({ line, points }: SegmentGroup, segment: Segment): boolean {
+function isCollinear(line: Line, segment: Segment): boolean {
   if (Math.abs(getOffset(line, segment.line)) > MAX_MERGE_OFFSET_PX) return false;
   const maxSine = Math.min(MAX_MERGE_SINE, (2 * MAX_MERGE_OFFSET_PX) / segment.length);
-  const maxDistance = segment.length / 2 + MAX_GAP_PX;
-  return (
-    Math.abs(getSine(line, segment.line)) < maxSine &&
-    points.some((point) => Math.abs(getPosition(segment.line, point)) < maxDistance)
-  );
+  return Math.abs(getSine(line, segment.line)) < maxSine;
 }
 
 function groupSegments(segments: Segment[]): SegmentGroup[] {
@@ -33,7 +28,7 @@ function groupSegments(segments: Segment[]): SegmentGroup[] {
   for (const segment of selectTopWeighted(segments, MAX_SEGMENT_COUNT)) {
     const { line, start, end, weight } = segment;
     const points = [start, line, end].map(({ x, y }) => ({ x, y, weight }));
-    const group = groups.find((candidate) => canMerge(candidate, segment));
+    const group = groups.find((candidate) => isCollinear(candidate.line, segment));
     if (group) {
       group.points.push(...points);
       group.weight += weight;

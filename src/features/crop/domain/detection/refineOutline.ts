@@ -24,14 +24,14 @@ import { traceSide } from './traceSide';
 
 /** The search radius of each pass, as a fraction of the square root of the outline's area. */
 const FIRST_RADIUS = 0.045;
-const SECOND_RADIUS = 0.025;
+const SECOND_RADIUS = 0.03;
 const SEARCH_RADIUS_FRACTIONS = [FIRST_RADIUS, SECOND_RADIUS];
 /** The part of a side next to a corner whose direction determines that corner. */
 const END_FRACTION = 0.2;
-const MAX_INLIER_OFFSET_PX = 3;
+const MAX_INLIER_OFFSET_PX = 2.5;
 const MIN_PAIR_SEPARATION = 3;
 /** As a fraction of the side's length. A boundary that veers out further is another sheet. */
-const MAX_OUTWARD_SHIFT = 0.04;
+const MAX_OUTWARD_SHIFT = 0.05;
 
 /** Fits a line to the heaviest collinear subset, which ignores a tear or a fingertip. */
 export function fitRobustLine(points: WeightedPoint[]): Line {

@@ -1,40 +1,40 @@
 'worklet';
 
-import { getSignedArea, interpolateCorners } from '../geometry';
+import { interpolateCorners } from '../geometry';
+import { DEFAULT_FOCAL_LENGTH_MM, recoverPaperShape } from '../perspective';
 import { getMean, getSum, saturateValue } from '../statistics';
 import type { Candidate } from './candidates';
 import type { Evidence } from './evidence';
 import { measureInkDistribution, measureMaterial, measurePrintAlignment } from './interiorFeatures';
-import { measureDistortion } from './shapePenalty';
 import { measureSide } from './sideFeatures';
 
 /** Log-odds per unit of each feature. docs/cropping.md describes how they were fitted. */
 const FEATURE_WEIGHTS = {
-  edgeSupport: 5.1,
-  overshoot: -10,
-  minEdgeSupport: -0.4,
-  colorStep: 7,
-  chromaStep: 2.4,
-  marginInk: -4.3,
-  marginShading: 1.2,
+  edgeSupport: 3.5,
+  overshoot: -8.6,
+  colorStep: 8.3,
+  chromaStep: 1.9,
+  marginInk: -4.7,
+  marginShading: 1,
   adjacentInk: -2,
-  excludedInk: -6.9,
+  excludedInk: -6.5,
   blankness: -5.7,
-  inkDensity: 3.1,
-  printAlignment: 2,
-  uniformity: 11.2,
-  brightness: 2.4,
-  absoluteBrightness: 4.6,
-  saturation: -3.4,
-  distortion: -0.5,
-  logArea: -1,
-  centerOffset: -10.5,
-  touchesFrame: -0.8,
-  frameSimilarity: -3.7,
-  frameFraction: 4.8,
-  framedInk: 8.3,
+  inkDensity: 2.6,
+  printAlignment: 2.5,
+  uniformity: 10,
+  brightness: 4.4,
+  saturation: -4.9,
+  centerOffset: -9.7,
+  tilt: -3.7,
+  skew: -1.2,
+  touchesFrame: -0.7,
+  frameFraction: 4.3,
+  frameSimilarity: -4.5,
+  frameInkDensity: 9.4,
 };
-const SCORE_BIAS = -14.2;
+const SCORE_BIAS = -10.1;
+/** Limits the penalty for dark paper, so that an underexposed receipt is still found. */
+const MIN_SCORED_LUMA = 130;
 const HALF_SATURATION_INK_DENSITY = 0.04;
 
 type FeatureName = keyof typeof FEATURE_WEIGHTS;
@@ -51,11 +51,14 @@ export function measureFeatures(
   const edges = sideFeatures.filter((_, index) => !sides[index].isFrame);
   const borders = sideFeatures.filter((_, index) => sides[index].isFrame);
   const center = interpolateCorners(corners, 0.5, 0.5);
+  const frameFraction = borders.length / 4;
+  // A border of the photo can cut the paper at any angle, so it says nothing about the pose.
+  const shape =
+    borders.length > 0 ? null : recoverPaperShape(corners, size, DEFAULT_FOCAL_LENGTH_MM);
 
   return {
     edgeSupport: getMean(sides, (side) => side.support),
     overshoot: getMean(sides, (side) => side.overshoot),
-    minEdgeSupport: Math.min(...sides.map((side) => side.support)),
     colorStep: getSum(edges, (edge) => edge.colorStep) / 4,
     chromaStep: getSum(edges, (edge) => edge.chromaStep) / 4,
     marginInk: getSum(edges, (edge) => edge.marginInk) / 4,
@@ -66,16 +69,15 @@ export function measureFeatures(
     inkDensity: saturateValue(material.inkDensity, HALF_SATURATION_INK_DENSITY),
     printAlignment: measurePrintAlignment(printSegments, corners),
     uniformity: material.uniformity,
-    brightness: Math.log(material.color.luma / print.highlightLuma),
-    absoluteBrightness: Math.log(material.color.luma / 200),
+    brightness: Math.log(Math.max(material.color.luma, MIN_SCORED_LUMA) / 255),
     saturation: Math.min(1, Math.abs(material.color.warmth) + Math.abs(material.color.tint)),
-    distortion: measureDistortion(corners),
-    logArea: Math.log(getSignedArea(corners) / (size.width * size.height)),
     centerOffset: Math.hypot(center.x / size.width - 0.5, center.y / size.height - 0.5),
+    tilt: (shape?.tiltSine ?? 0) ** 4,
+    skew: Math.abs(shape?.axisCosine ?? 0),
     touchesFrame: Number(borders.length > 0),
+    frameFraction,
     frameSimilarity: getSum(borders, (border) => border.marginSimilarity) / 4,
-    frameFraction: borders.length / 4,
-    framedInk: (borders.length / 4) * Math.sqrt(material.inkDensity),
+    frameInkDensity: frameFraction * Math.sqrt(material.inkDensity),
   };
 }
 

@@ -27,7 +27,7 @@ const MIN_NORMAL_COSINE = 0.92;
 const MIN_PIXEL_COUNT = 7;
 /** The contrast in levels, and the length in pixels, at which each halves the saliency. */
 const HALF_SALIENCY_CONTRAST = 2.5;
-const HALF_SALIENCY_LENGTH_PX = 14;
+const HALF_SALIENCY_LENGTH_PX = 10;
 
 /** Collects the connected edge pixels whose normals agree with the running mean normal. */
 function growRegion(edges: EdgeMap, seedIndex: number, isPending: Uint8Array): number[] {

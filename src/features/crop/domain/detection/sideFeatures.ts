@@ -24,6 +24,7 @@ export interface SideFeatures {
   marginInk: number;
   /** The surface directly inside has the paper's color. */
   marginSimilarity: number;
+  /** The surface darkens or changes hue towards the side, as a curled edge does. */
   marginShading: number;
 }
 

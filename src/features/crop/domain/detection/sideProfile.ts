@@ -20,7 +20,7 @@ const DARKER_PAPER_WEIGHT = 0.3;
 const HALF_SATURATION_STEP = 12;
 const INSIDE_TOLERANCE = 70;
 const OUTSIDE_TOLERANCE = 12;
-const MIN_INSIDE_FACTOR = 0.15;
+const MIN_INSIDE_FACTOR = 1;
 const MIN_OUTSIDE_FACTOR = 0.25;
 
 /** Samples one normal of `side` from inside to outside, averaging three pixels along the side. */

@@ -7,8 +7,8 @@ import { scoreBoundaryOffsets } from './sideProfile';
 
 const POINT_COUNT = 40;
 const MAX_SLOPE = 0.3;
-const BEND_PENALTY = 0.5;
-const MAX_OFFSET_PENALTY = 0.1;
+const BEND_PENALTY = 0.35;
+const MAX_OFFSET_PENALTY = 0;
 
 /** Picks one index per row, maximizing the scores minus a penalty for each shift (Viterbi). */
 export function findBestPath(rows: number[][], maxShift: number, shiftPenalty: number): number[] {

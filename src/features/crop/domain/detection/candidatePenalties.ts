@@ -1,16 +1,23 @@
 'worklet';
 
 import { getDistance, getSignedArea, interpolateCorners, type Quadrilateral } from '../geometry';
+import { getMean } from '../statistics';
+import { getColorSimilarity } from './color';
 import type { Evidence } from './evidence';
 import { getCosine, getSides, getSine } from './line';
+import { sampleSurface } from './surface';
 
 const MIN_CANDIDATE_AREA_FRACTION = 0.03;
-const LOG_AREA_BONUS = 0.15;
+const LOG_AREA_BONUS = 0.1;
 const DISTORTION_PENALTY = 2;
-const OFF_CENTER_PENALTY = 1;
+const OFF_CENTER_PENALTY = 0.7;
+const COLOR_PENALTY = 1.5;
+const COLOR_SAMPLE_POINTS = [0.1, 0.5, 0.9].flatMap((x, _, fractions) =>
+  fractions.map((y) => ({ x, y })),
+);
 
 /** 0 for a rectangle. Shear counts in full; mild convergence, as from a tilted camera, hardly. */
-export function measureDistortion(corners: Quadrilateral): number {
+function measureDistortion(corners: Quadrilateral): number {
   const [top, right, bottom, left] = getSides(corners);
   const shear =
     getCosine(top, right) -
@@ -31,4 +38,13 @@ export function getShapePenalty(corners: Quadrilateral, { size, print }: Evidenc
     (OFF_CENTER_PENALTY * centerOffset) / Math.sqrt(area) -
     LOG_AREA_BONUS * Math.log(areaFraction)
   );
+}
+
+/** Penalizes outlines whose corners and sides do not enclose the estimated color of the paper. */
+export function getColorPenalty(corners: Quadrilateral, { surface, print }: Evidence): number {
+  const similarity = getMean(COLOR_SAMPLE_POINTS, (point) => {
+    const { x, y } = interpolateCorners(corners, point.x, point.y);
+    return getColorSimilarity(sampleSurface(surface, x, y), print.paperColor);
+  });
+  return COLOR_PENALTY * (1 - similarity);
 }
