@@ -37,6 +37,7 @@ test('read while reading', async ({ page, t }) => {
 });
 
 test('read filled, with a selected row and while drawing a box', async ({ page, t }) => {
+  const autoReadResponse = page.waitForResponse(READ_FIELDS_URL);
   await openRead(page, t);
   await waitForAutoRead(page);
   await saveScreenshots(page, 'read-filled');
@@ -44,6 +45,9 @@ test('read filled, with a selected row and while drawing a box', async ({ page, 
   await selectRow(page, 'amount');
   await saveScreenshots(page, 'read-row-selected');
 
+  // A resize moves the image under the held box, so its release gets a fixed reply.
+  const { amount } = await (await autoReadResponse).json();
+  await page.route(`${API_URL}/read`, (route) => route.fulfill({ json: amount }));
   const { y } = (await getSample(page)).textCenters.amount;
   await saveScreenshots(page, 'read-drawing-box', async () => {
     await page.mouse.up();

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { loadSkia } from '@/testing/images/testImages';
 import { AMOUNT_READ } from '@/testing/receiptFactories';
+import { findNonWorkletNames } from '@/testing/workletInspection';
 
 import {
   dragOnImage,
@@ -101,4 +103,17 @@ describe('zoomed on a long receipt', () => {
 
     expect(getDisplayedFrame()).toEqual({ width: 100, y: 4 });
   });
+});
+
+test.each([
+  ['tap', ['reportRegion']],
+  ['drag', ['reportRegion']],
+  ['long-press-drag', ['reportRegion', 'playLongPressHaptic']],
+  ['pinch', ['setSettledZoom']],
+])('the %s gesture leaves the UI thread only for %j', async (testId, scheduledNames) => {
+  await renderReadWithImage();
+  const callbacks = Object.values(getByGestureTestId(testId).handlers);
+  const names = callbacks.flatMap((callback) => findNonWorkletNames(callback));
+
+  expect(new Set(names)).toEqual(new Set(['scheduleOnRN', ...scheduledNames]));
 });
