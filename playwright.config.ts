@@ -37,6 +37,7 @@ export default defineConfig({
       command: 'poetry -C server run python -m dev',
       env: { ...PORTS, DATABASE_URL },
       url: `${API_URL}/health`,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
       timeout: SERVER_START_TIMEOUT_MS,
       reuseExistingServer: USES_DEV_SERVERS,
     },

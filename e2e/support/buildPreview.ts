@@ -10,7 +10,8 @@ export default async function buildPreview() {
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
   const page = await browser.newPage();
   page.setDefaultTimeout(BUILD_TIMEOUT_MS);
-  await page.goto(PREVIEW_URL);
-  await page.getByRole('button').first().waitFor();
+  const pageError = new Promise((_resolve, reject) => page.on('pageerror', reject));
+  const firstScreen = page.goto(PREVIEW_URL).then(() => page.getByRole('button').first().waitFor());
+  await Promise.race([firstScreen, pageError]);
   await browser.close();
 }

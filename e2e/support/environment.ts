@@ -14,3 +14,5 @@ databaseUrl.pathname = '/reshipa_e2e';
 
 /** The tests' own database, on the PostgreSQL server of DATABASE_URL. */
 export const DATABASE_URL = databaseUrl.href;
+
+export const INTEGRATION_TOKEN = 'dev-integration-token';
