@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { withTimeout } from '@/features/crop/data/withTimeout';
-import { DEFAULT_FOCAL_LENGTH_MM } from '@/features/crop/domain/flattenedSize';
+import { DEFAULT_FOCAL_LENGTH_MM } from '@/features/crop/domain/perspective';
 import type { CameraHandle, CameraPhoto } from '@/infrastructure/device/camera';
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
 

@@ -1,5 +1,5 @@
-import { DEFAULT_FOCAL_LENGTH_MM } from '@/features/crop/domain/flattenedSize';
 import type { Size } from '@/features/crop/domain/geometry';
+import { DEFAULT_FOCAL_LENGTH_MM } from '@/features/crop/domain/perspective';
 
 /** The diagonal of a 4:3 sensor divided by its long side. */
 const SENSOR_DIAGONAL_RATIO = 5 / 4;

@@ -16,8 +16,8 @@ import {
 import { isolatedWorkletRunner } from '@/testing/workletInspection';
 
 import { flattenImage } from './flattenImage';
-import { DEFAULT_FOCAL_LENGTH_MM } from '../domain/flattenedSize';
 import { FULL_FRAME_CORNERS, shiftCorners } from '../domain/geometry';
+import { DEFAULT_FOCAL_LENGTH_MM } from '../domain/perspective';
 
 beforeAll(loadSkia);
 afterEach(() => jest.restoreAllMocks());

@@ -7,6 +7,7 @@ import { Banner } from '@/components/Banner';
 import { ContentColumn } from '@/components/ContentColumn';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/features/crop/presentation/hooks/useAnnouncement';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { SPACING } from '@/infrastructure/theme/tokens';
@@ -17,6 +18,7 @@ export function CaptureHeader({ errorMessage }: { errorMessage: string | null })
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  useAnnouncement(errorMessage);
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       <Touchable onPress={() => navigation.navigate('Guidelines')} style={styles.link}>

@@ -107,7 +107,8 @@ export function CropForm<Result>({
 const styles = StyleSheet.create({
   messageScroller: { flexGrow: 0, maxHeight: '28%' },
   messages: { gap: SPACING.sm, paddingBottom: SPACING.md },
-  buttons: { flexDirection: 'row', gap: SPACING.md },
-  backButton: { flex: 5, paddingHorizontal: SPACING.sm },
-  saveButton: { flex: 7, paddingHorizontal: SPACING.sm },
+  // With large text, the buttons wrap onto two rows.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  backButton: { flexGrow: 1 },
+  saveButton: { flexGrow: 2 },
 });

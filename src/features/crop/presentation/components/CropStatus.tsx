@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
@@ -8,6 +8,7 @@ import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { SPACING } from '@/infrastructure/theme/tokens';
 
 import type { CornersError } from '../../domain/geometry';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 export type DetectionStatus = 'detecting' | 'detected' | 'notDetected';
 
@@ -22,10 +23,7 @@ export function CropStatus({ status }: { status: CropStatusName }): ReactNode {
   const message = t(
     status === 'storageFull' ? 'errors.codes.storage_full' : `crop.statuses.${status}`,
   );
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   switch (status) {
     case 'detecting':

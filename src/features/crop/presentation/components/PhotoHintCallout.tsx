@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/infrastructure/theme/ThemeProvider';
 
 import { STATUS_MIN_HEIGHT } from './CropStatus';
 import type { PhotoHint } from '../../domain/analyzePhoto';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const ICONS: Record<PhotoHint, IconName> = {
   blur: 'blur-on',
@@ -20,15 +21,12 @@ const ICONS: Record<PhotoHint, IconName> = {
 export function PhotoHintCallout({ hint }: { hint: PhotoHint }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const message = t(`crop.hints.${hint}`);
+  useAnnouncement(message);
   return (
     <View>
       <View style={styles.arrow} />
-      <Banner
-        variant="warning"
-        icon={ICONS[hint]}
-        message={t(`crop.hints.${hint}`)}
-        style={styles.banner}
-      />
+      <Banner variant="warning" icon={ICONS[hint]} message={message} style={styles.banner} />
     </View>
   );
 }

@@ -16,8 +16,8 @@ import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { CropForm } from './CropForm';
 import { flattenImage } from '../../data/flattenImage';
 import { openStoredPhoto, type Photo } from '../../data/photo';
-import { DEFAULT_FOCAL_LENGTH_MM } from '../../domain/flattenedSize';
 import type { Corners } from '../../domain/geometry';
+import { DEFAULT_FOCAL_LENGTH_MM } from '../../domain/perspective';
 import type { RecropParams } from '../cropParams';
 import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 
