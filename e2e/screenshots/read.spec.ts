@@ -11,9 +11,9 @@ import {
   getConfirmButton,
   getRow,
   selectRow,
-  showWholeImage,
   startEditing,
   startImageDrag,
+  tapImage,
   typeField,
   waitForAutoRead,
 } from '../support/read';
@@ -37,7 +37,6 @@ test('read while reading', async ({ page, t }) => {
 });
 
 test('read filled, with a selected row and while drawing a box', async ({ page, t }) => {
-  const autoReadResponse = page.waitForResponse(READ_FIELDS_URL);
   await openRead(page, t);
   await waitForAutoRead(page);
   await saveScreenshots(page, 'read-filled');
@@ -45,15 +44,15 @@ test('read filled, with a selected row and while drawing a box', async ({ page, 
   await selectRow(page, 'amount');
   await saveScreenshots(page, 'read-row-selected');
 
-  // A resize moves the image under the held box, so its release gets a fixed reply.
-  const { amount } = await (await autoReadResponse).json();
-  await page.route(`${API_URL}/read`, (route) => route.fulfill({ json: amount }));
-  const { y } = (await getSample(page)).textCenters.amount;
+  const { x, y } = (await getSample(page)).textCenters.amount;
   await saveScreenshots(page, 'read-drawing-box', async () => {
+    // The previous device's box is released over other text, so a tap restores the amount.
     await page.mouse.up();
-    await showWholeImage(page, t);
+    await tapImage(page, t, { x, y });
     await waitForAutoRead(page);
+    await expect(page.getByText(t('read.failed'))).toBeHidden();
     await startImageDrag(page, t, { x: 0.04, y: y - 0.04 }, { x: 0.98, y: y + 0.04 });
+    await expect(getRow(page, 'amount')).toContainText('¥1,280');
   });
 });
 

@@ -9,7 +9,7 @@ export const read = defineMessages({
     done: '完了',
     finished: '読み取りました。内容を確認してください',
     failed: '読み取れません。入力してください',
-    offline: 'オフラインのため手入力してください',
+    offline: 'オフラインのため\n手入力してください',
     selectRowFirst: '先に、読み取る項目を選んでください',
     duplicate: { message: '同じ日付・金額の領収書があります', view: '見る' },
     sendFailure: { retry: '再送信' },
