@@ -13,7 +13,7 @@ export function TabBarBackground({ height }: { height: number }): ReactNode {
   const { width } = useWindowDimensions();
   const topEdge = `M 0 1 H ${(width - NOTCH_WIDTH) / 2} ${NOTCH_PATH} H ${width}`;
   return (
-    <View style={styles.background}>
+    <View style={[styles.background, { backgroundColor: colors.background }]}>
       <Svg width={width} height={height}>
         <Path d={`${topEdge} V ${height} H 0 Z`} fill={colors.surface} />
         <Path d={topEdge} fill="none" stroke={colors.border} />
