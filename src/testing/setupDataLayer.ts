@@ -1,5 +1,5 @@
 // Replaces the app configuration, SQLite, random bytes, the socket and HTTP for every test.
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import axios from 'axios';
 
 import { fakeApi } from './api/fakeApi';
@@ -25,6 +25,14 @@ axios.defaults.adapter = fakeApi.adapter;
 notifyManager.setNotifyFunction((notify) =>
   jest.requireActual('@testing-library/react-native').act(notify),
 );
+
+// The cache timer of a mutation that a test leaves pending must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(() => {
   fakeApi.reset();

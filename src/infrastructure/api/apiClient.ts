@@ -8,7 +8,7 @@ import { isOnline } from './network';
 
 export type ApiClient = Client;
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 interface ApiClientOptions {
   token?: string;

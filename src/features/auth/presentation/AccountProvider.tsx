@@ -32,7 +32,8 @@ function createQueryClient(): QueryClient {
       // Queries read SQLite, so they run offline and stay fresh until the store reports a change.
       // With `gcTime` 0, a screen that opens never starts from an outdated result.
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation restarts this timer until it settles, so 0 would be a busy loop.
+      mutations: { networkMode: 'always', gcTime: 1_000 },
     },
   });
 }

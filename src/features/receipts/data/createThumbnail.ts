@@ -1,14 +1,16 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 
-const THUMBNAIL_WIDTH_PX = 192;
-const THUMBNAIL_QUALITY = 0.7;
+import { getOutputSizes } from '@/features/crop/data/imageSizes';
+import { renderImage } from '@/features/crop/data/photo';
 
-/** Resolves to the URI of a temporary JPEG. */
+const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
+
+/** Resolves to the URI of a temporary JPEG, as large as the thumbnail of a captured receipt. */
 export async function createThumbnail(imageUri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(imageUri).resize({ width: THUMBNAIL_WIDTH_PX });
-  const image = await context.renderAsync().finally(() => context.release());
-  const { uri } = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY })
-    .finally(() => image.release());
+  const image = await renderImage(imageUri);
+  const thumbnail = await renderImage(image, (context) =>
+    context.resize(getOutputSizes(image).thumbnail),
+  ).finally(() => image.release());
+  const { uri } = await thumbnail.saveAsync(JPEG_OPTIONS).finally(() => thumbnail.release());
   return uri;
 }

@@ -27,10 +27,8 @@ interface ChangePage {
 }
 
 function parseRecord(record: ReceiptRecord): RemoteReceipt {
-  const [topLeft, topRight, bottomRight, bottomLeft] = record.corners;
   return {
     ...record,
-    corners: [topLeft, topRight, bottomRight, bottomLeft],
     fieldReads: record.fieldReads.flatMap(({ id: _id, region, parsedValue, ...fieldRead }) =>
       region && parsedValue !== null ? { ...fieldRead, region, parsedValue } : [],
     ),
@@ -56,7 +54,7 @@ function createMutation(receipt: Receipt): ReceiptMutation {
     amountYen,
     receiptDate,
     payee,
-    corners: receipt.corners.map(clampCoordinates),
+    corners: receipt.corners.map(clampCoordinates) as ReceiptMutation['corners'],
     fieldReads: receipt.fieldReads.map((fieldRead) => ({
       ...fieldRead,
       id: createId(),
@@ -120,9 +118,13 @@ export async function downloadRemoteImage(client: ApiClient, id: string): Promis
   return new Uint8Array(data as ArrayBuffer);
 }
 
-export async function fetchImportedIds(client: ApiClient, ids: string[]): Promise<string[]> {
+/** The result omits deleted and unknown ids. */
+export async function fetchStatuses(
+  client: ApiClient,
+  ids: string[],
+): Promise<Partial<Record<string, RemoteReceipt['status']>>> {
   const { data } = await getReceiptStatuses({ client, query: { ids }, throwOnError: true });
-  return ids.filter((id) => data.statuses[id] === 'imported');
+  return data.statuses;
 }
 
 export async function fetchChanges(client: ApiClient, cursor: string | null): Promise<ChangePage> {

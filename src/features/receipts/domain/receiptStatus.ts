@@ -36,7 +36,7 @@ const TRANSITIONS: Record<ReceiptStatus, Partial<Record<StatusEvent, ReceiptStat
     revert: 'sent',
     import: 'imported',
   },
-  sent: { reopen: 'draft', acknowledge: 'sent', import: 'imported' },
+  sent: { reopen: 'draft', requeue: 'queued', acknowledge: 'sent', import: 'imported' },
   imported: { import: 'imported' },
 };
 

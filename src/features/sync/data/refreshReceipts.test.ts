@@ -55,7 +55,7 @@ test('continues from the stored cursor', async () => {
 });
 
 test('polls at most 100 statuses', async () => {
-  Array.from({ length: 101 }, () => account.addRemoteReceipt());
+  await Promise.all(Array.from({ length: 101 }, () => account.addReceipt({ status: 'sent' })));
 
   await refreshReceipts(account.sync);
 
@@ -68,6 +68,17 @@ test('locks a receipt that only the status poll reports as imported', async () =
   fakeApi.overrideRoute('GET /receipts/status', () => ({ status: 200, data }));
 
   expect(await refreshAndFind(id)).toMatchObject({ status: 'imported' });
+});
+
+test('sends a receipt again that the server lost in a restore from a backup', async () => {
+  const { id } = await account.addReceipt({ status: 'sent' });
+  account.server.records.clear();
+  account.server.images.clear();
+
+  await refreshReceipts(account.sync);
+  await account.processQueue();
+
+  expect(account.server.records.get(id)).toMatchObject({ ...RECEIPT_VALUES, revision: 1 });
 });
 
 test('deletes the original and the reading image of an imported receipt', async () => {

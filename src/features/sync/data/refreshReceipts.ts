@@ -1,7 +1,7 @@
-import { fetchChanges, fetchImportedIds } from '@/features/receipts/data/receiptApi';
+import { fetchChanges, fetchStatuses } from '@/features/receipts/data/receiptApi';
 
 import type { SyncContext } from './syncContext';
-import { markImported, mergeRemoteDeletion, mergeRemoteReceipt } from '../domain/mergeRemote';
+import { mergeRemoteDeletion, mergeRemoteReceipt, mergeRemoteStatus } from '../domain/mergeRemote';
 
 const MAX_STATUS_IDS = 100;
 
@@ -26,20 +26,6 @@ async function pullChangePage({ api, queries, store }: SyncContext): Promise<boo
   return hasMore;
 }
 
-/** One request covers the newest sent receipts; the changes feed reports the older ones. */
-async function pollStatuses({ api, queries, store }: SyncContext): Promise<void> {
-  const sentIds = await queries.listNewestSentIds(MAX_STATUS_IDS);
-  if (sentIds.length === 0) {
-    return;
-  }
-  for (const id of await fetchImportedIds(api, sentIds)) {
-    // A receipt that was reopened meanwhile needs the imported values, which only the feed has.
-    await store.updateReceipt(id, (receipt) =>
-      receipt.status === 'sent' ? markImported(receipt) : receipt,
-    );
-  }
-}
-
 /** Applies the server's changes since the stored cursor: records, edits, imports and deletions. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   let hasMore = true;
@@ -48,7 +34,13 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   }
 }
 
+/** Pulls the changes, and polls the newest sent receipts; the feed covers the older ones. */
 export async function refreshReceipts(context: SyncContext): Promise<void> {
+  const sentIds = await context.queries.listNewestSentIds(MAX_STATUS_IDS);
+  const statuses = sentIds.length > 0 ? await fetchStatuses(context.api, sentIds) : {};
+  // The poll omits deleted receipts and has no values, so the feed is applied before its result.
   await pullChanges(context);
-  await context.syncMutex.runExclusive(() => pollStatuses(context));
+  for (const id of sentIds.filter((sentId) => statuses[sentId] !== 'sent')) {
+    await context.store.updateReceipt(id, (receipt) => mergeRemoteStatus(receipt, statuses[id]));
+  }
 }

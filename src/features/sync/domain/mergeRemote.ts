@@ -51,7 +51,7 @@ function keepLocalEdits(local: Receipt, remote: RemoteReceipt): Receipt {
 }
 
 /** Locks the receipt and releases the two large images, which only editing needs. */
-export function markImported(receipt: Receipt): Receipt {
+function markImported(receipt: Receipt): Receipt {
   return {
     ...receipt,
     status: getNextStatus(receipt.status, 'import'),
@@ -80,6 +80,28 @@ export function mergeRemoteReceipt(local: Receipt | null, remote: RemoteReceipt)
     return { ...copyRemoteContent(local, remote), status };
   }
   return keepLocalEdits(local, remote);
+}
+
+/**
+ * Applies a polled status to a sent receipt. No status means that the server has lost the record,
+ * as in a restore from a backup. Its last mutation is then repeated, which any number of devices
+ * can do without creating a second revision.
+ */
+export function mergeRemoteStatus(local: Receipt, status?: RemoteReceipt['status']): Receipt {
+  if (local.status !== 'sent' || !local.remote || status === 'sent') {
+    return local;
+  }
+  if (status === 'imported') {
+    return markImported(local);
+  }
+  return {
+    ...local,
+    status: getNextStatus(local.status, 'requeue'),
+    remote: null,
+    baseRevision: local.remote.revision - 1,
+    pendingMutationIds: [local.remote.mutationId],
+    retryCount: 0,
+  };
 }
 
 /** Unsent edits outlive a deletion on another device: sending them then offers "send as new". */
