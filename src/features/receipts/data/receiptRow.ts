@@ -14,6 +14,7 @@ export interface SummaryRow {
   payee: string | null;
   images_json: string;
   remote_image_id: string | null;
+  unapplied_edits_json: string;
 }
 
 export interface ReceiptRow extends SummaryRow {
@@ -27,7 +28,6 @@ export interface ReceiptRow extends SummaryRow {
   typed_texts_json: string;
   has_auto_read: number;
   registration_number: string | null;
-  unapplied_edits_json: string;
   remote_json: string;
   base_revision: number;
   pending_mutation_ids_json: string;
@@ -37,7 +37,7 @@ export interface ReceiptRow extends SummaryRow {
 }
 
 export const SUMMARY_COLUMNS = `id, status, error_code, created_at, amount_yen, receipt_date,
-  payee, images_json, remote_image_id`;
+  payee, images_json, remote_image_id, unapplied_edits_json`;
 
 export function parseSummaryRow(row: SummaryRow): ReceiptSummary {
   return {
@@ -50,6 +50,7 @@ export function parseSummaryRow(row: SummaryRow): ReceiptSummary {
     payee: row.payee,
     images: JSON.parse(row.images_json),
     remoteImageId: row.remote_image_id,
+    unappliedEdits: JSON.parse(row.unapplied_edits_json),
   };
 }
 
@@ -64,7 +65,6 @@ export function parseReceiptRow(row: ReceiptRow): Receipt {
     typedTexts: JSON.parse(row.typed_texts_json),
     hasAutoRead: Boolean(row.has_auto_read),
     registrationNumber: row.registration_number,
-    unappliedEdits: JSON.parse(row.unapplied_edits_json),
     remote: JSON.parse(row.remote_json),
     baseRevision: row.base_revision,
     pendingMutationIds: JSON.parse(row.pending_mutation_ids_json),

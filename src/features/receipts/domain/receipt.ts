@@ -68,6 +68,7 @@ export interface ReceiptSummary extends DraftValues {
   images: ImageFileNames;
   /** The server's id of the `upload` image; `null` until that image has been uploaded. */
   remoteImageId: string | null;
+  unappliedEdits: UnappliedEdits | null;
 }
 
 export interface Receipt extends ReceiptSummary {
@@ -81,7 +82,6 @@ export interface Receipt extends ReceiptSummary {
   typedTexts: Partial<Record<FieldName, string>>;
   hasAutoRead: boolean;
   registrationNumber: string | null;
-  unappliedEdits: UnappliedEdits | null;
   /** The newest server record that this device has seen: the other side of a conflict. */
   remote: RemoteReceipt | null;
   /** The revision that the local values build on; 0 for a new receipt. */
