@@ -37,7 +37,7 @@ test('1. Fresh install', async ({ page, t }) => {
 test('2. Camera permission', async ({ page, t }) => {
   await page.goto('/?permission=undetermined&permissionAnswer=blocked');
   await pressButton(page, 'Continue');
-  await expect(page.getByText('allow Reshipa to use the camera')).toBeVisible();
+  await expect(page.getByText(t('capture.permissionDenied.message'))).toBeVisible();
 
   await pressButton(page, 'Open settings');
   await pressButton(page, 'Allow camera');
