@@ -7,7 +7,7 @@ from reshipa.reader.extraction.candidates import Candidate
 from reshipa.reader.types import FieldReading, Region
 
 # Below the minimum a candidate is a guess. No cross-check makes a reading certain.
-_MIN_CONFIDENCE = 0.15
+_MIN_CONFIDENCE = 0.2
 _MAX_CONFIDENCE = 0.99
 
 

@@ -68,4 +68,6 @@ def _create_upright_page(scanner: Scanner, boxes: list[Box]) -> Page:
 
 
 def _get_text_height(boxes: list[Box]) -> float:
-    return median(box.height for box in boxes)
+    """Measure the longer half of `boxes`, because faint print breaks into many specks."""
+    longer_boxes = sorted(boxes, key=lambda box: box.width)[len(boxes) // 2 :]
+    return median(box.height for box in longer_boxes)

@@ -26,9 +26,16 @@ from reshipa.reader.voting import (
     vote_on_registration_number,
 )
 
+_LOGO_ROW_COUNT = 2
 _HEADER_ROW_COUNT = 12
 # A total can still be followed by a discount or a grand total.
 _ROW_COUNT_AFTER_TOTAL = 2
+
+# Confidences that end a step of the search. A more expensive step ends at a lower one.
+_CROSS_CHECKED = 0.95
+_VERY_LIKELY = 0.9
+_LIKELY = 0.8
+_PLAUSIBLE = 0.2
 
 # Lengths of text, in multiples of its height.
 _MAX_TOTAL_LABEL_LENGTH = 4.5
@@ -54,8 +61,10 @@ def search_fields(page: Page, today: date) -> dict[FieldName, Candidate | None]:
 def _recognize_header(page: Page, today: date) -> None:
     extract_date = partial(extract_receipt_date, today=today)
     rows = page.rows[:_HEADER_ROW_COUNT]
-    has_date = partial(_has_candidate, page, extract_date, min_confidence=0.8)
-    has_payee = partial(_has_candidate, page, extract_payee, min_confidence=0.8)
+    has_date = partial(_has_candidate, page, extract_date, min_confidence=_LIKELY)
+    has_payee = partial(_has_candidate, page, extract_payee, min_confidence=_LIKELY)
+    for row in rows[:_LOGO_ROW_COUNT]:
+        page.recognize_boxes(row)
     _recognize_until(page, rows, lambda: has_date() or has_payee())
     _skim_until(page, rows, has_date)
     _recognize_until(page, rows, has_date)
@@ -64,12 +73,14 @@ def _recognize_header(page: Page, today: date) -> None:
 def _search_amount(page: Page) -> Candidate | None:
     has_amount = partial(_has_candidate, page, extract_amount)
     likely_rows = [row for row in page.rows if _can_hold_total(row)]
-    _recognize_until(page, likely_rows, partial(has_amount, min_confidence=0.95))
+    _recognize_until(page, likely_rows, partial(has_amount, min_confidence=_CROSS_CHECKED))
     for row in [row for row in likely_rows if not page.is_recognized(row)][:_ROW_COUNT_AFTER_TOTAL]:
         page.recognize_boxes(row)
     other_rows = sorted(page.rows, key=lambda row: (len(row) == 1, _get_length(row)))
-    _recognize_until(page, other_rows, partial(has_amount, min_confidence=0.9))
-    _verify_until(page, _TOTAL_FRAGMENT, vote_on_amount, partial(has_amount, min_confidence=0.8))
+    _recognize_until(page, other_rows, partial(has_amount, min_confidence=_VERY_LIKELY))
+    _verify_until(
+        page, _TOTAL_FRAGMENT, vote_on_amount, partial(has_amount, min_confidence=_LIKELY)
+    )
     return find_verified_candidate(page, extract_amount, vote_on_amount)
 
 
@@ -91,10 +102,10 @@ def _search_registration_number(page: Page) -> None:
 def _search_date(page: Page, today: date) -> Candidate | None:
     extract_date = partial(extract_receipt_date, today=today)
     has_date = partial(_has_candidate, page, extract_date)
-    _skim_until(page, reversed(page.rows), partial(has_date, min_confidence=0.9))
-    _recognize_until(page, reversed(page.rows), partial(has_date, min_confidence=0.8))
+    _skim_until(page, reversed(page.rows), partial(has_date, min_confidence=_VERY_LIKELY))
+    _recognize_until(page, reversed(page.rows), partial(has_date, min_confidence=_LIKELY))
     vote = partial(vote_on_date, today=today)
-    _verify_until(page, _DATE_FRAGMENT, vote, partial(has_date, min_confidence=0.8))
+    _verify_until(page, _DATE_FRAGMENT, vote, partial(has_date, min_confidence=_LIKELY))
     return find_verified_candidate(page, extract_date, vote)
 
 
@@ -108,11 +119,8 @@ def _search_payee(page: Page) -> Candidate | None:
         if CONTACT_DETAIL.search(line.compact_text)
         for row in reversed(page.rows[max(0, index - 2) : index + 2])
     ]
-    _recognize_until(page, nearby_rows, partial(has_payee, min_confidence=0.75))
-    _recognize_until(page, reversed(page.rows), partial(has_payee, min_confidence=0.2))
-    for runner_up in extract_payee(page.lines)[1:2]:
-        if not has_payee(min_confidence=0.6):
-            page.verify_box(runner_up.segments[0].box, vote_on_name)
+    _recognize_until(page, nearby_rows, partial(has_payee, min_confidence=_LIKELY))
+    _recognize_until(page, reversed(page.rows), partial(has_payee, min_confidence=_PLAUSIBLE))
     return find_verified_candidate(page, extract_payee, vote_on_name)
 
 

@@ -19,6 +19,9 @@ from reshipa.reader.types import FieldName, FieldReading, Region
 _ATTEMPTS = ((352, 13), (736, 0))
 # The thickness of the band around the selection, as a fraction of its length.
 _BAND_THICKNESS = 0.18
+_MIN_BAND_ASPECT_RATIO = 2
+_MAX_CUT_BOX_FRACTION = 0.3
+
 _SUFFICIENT_CONFIDENCE = 0.75
 # Upside-down text does not reach this, so the orientation needs no check.
 _UPRIGHT_CONFIDENCE = 0.9
@@ -57,16 +60,30 @@ def _detect_bands(scanner: Scanner, selection: Box) -> Iterator[list[Box]]:
             band = replace(strip, height=strip.height + _BAND_THICKNESS * strip.width)
             scale = band_length / band.width
             bounds = get_bounds([band], image.size)
-            boxes = [
-                box
-                for box in scanner.detect_boxes(bounds, scale, is_sideways=band.is_vertical)
-                if box.is_vertical == band.is_vertical and not _is_cut_off(box, image)
-            ]
-            if boxes and median(box.height for box in boxes) * scale >= min_text_height:
+            boxes = scanner.detect_boxes(bounds, scale, is_sideways=band.is_vertical)
+            if (
+                boxes
+                and boxes[0].is_vertical == band.is_vertical
+                and median(box.height for box in boxes) * scale >= min_text_height
+                and not (band.is_vertical and _is_text_cut_off(boxes, selection, image))
+            ):
                 yield boxes
 
 
-def _is_cut_off(box: Box, image: Image) -> bool:
-    """If `image` is itself a band of a sideways receipt, its edges cut through figures."""
+def _is_text_cut_off(vertical_boxes: list[Box], selection: Box, image: Image) -> bool:
+    """Detect an `image` that is only a horizontal band of a sideways receipt.
+
+    Its edges cut through figures, which would turn ¥1,280 into 280.
+    """
+    if image.width < _MIN_BAND_ASPECT_RATIO * image.height:
+        return False
+    point = (selection.center_x, selection.center_y)
+    cut_boxes = [box for box in vertical_boxes if _touches_top_or_bottom(box, image)]
+    return len(cut_boxes) > _MAX_CUT_BOX_FRACTION * len(vertical_boxes) or any(
+        abs(box.get_offset(*point)[1]) < box.height for box in cut_boxes
+    )
+
+
+def _touches_top_or_bottom(box: Box, image: Image) -> bool:
     _, top, _, bottom = get_bounds([box], image.size)
-    return box.is_vertical and min(top, image.height - bottom) < 0.1 * box.height
+    return min(top, image.height - bottom) < 0.1 * box.height

@@ -15,6 +15,7 @@ from reshipa.reader.voting import vote_on_amount, vote_on_date, vote_on_name
 
 # How far the selection can be from the middle of a line, in line heights.
 _MAX_LINE_DISTANCE = 1.6
+_MAX_ON_LINE_DISTANCE = 0.6
 # A value from the line next to the nearest one is often not the one that the user meant.
 _NEIGHBOR_CONFIDENCE_FACTOR = 0.6
 
@@ -47,7 +48,7 @@ def _search_rows(
         if index == 0 and not select(excerpt.lines):
             excerpt.verify_box(_get_nearest_box(row, selection), vote)
         if candidate := find_verified_candidate(excerpt, select, vote):
-            is_beside = index > 0 and _get_row_distance(row, selection) > 0.6
+            is_beside = index > 0 and _get_row_distance(row, selection) > _MAX_ON_LINE_DISTANCE
             factor = _NEIGHBOR_CONFIDENCE_FACTOR if is_beside else 1
             return replace(candidate, confidence=candidate.confidence * factor)
     return None

@@ -1,5 +1,6 @@
 """The choice between several readings of the same text."""
 
+from collections import defaultdict
 from collections.abc import Callable, Iterator
 from dataclasses import replace
 from datetime import date
@@ -14,8 +15,9 @@ from reshipa.reader.extraction.registration_number import extract_registration_n
 from reshipa.reader.lines import Line, Segment
 
 _DISAGREEMENT_FACTOR = 0.93
-# The score at which a name is accepted on its first, second and third occurrence.
-_SUFFICIENT_NAME_SCORES = (0.997, 0.8, 0.0)
+_MAX_EMPTY_READING_COUNT = 3
+# A name with this score is accepted on its second occurrence, any other on its third.
+_CLEAR_NAME_SCORE = 0.8
 # A character is worth keeping if this fraction of the readings has it. It is below one half
 # because the recogniser drops a character of a logo more often than it invents one.
 _MIN_CHARACTER_SUPPORT = 0.3
@@ -45,7 +47,8 @@ def vote_on_name(readings: Iterator[Segment]) -> Segment:
     names: list[str] = []
     for reading in readings:
         name = clean_name(reading)
-        if get_name_score(reading) >= _SUFFICIENT_NAME_SCORES[names.count(name)]:
+        is_clear = get_name_score(reading) >= _CLEAR_NAME_SCORE
+        if names.count(name) >= (1 if is_clear else 2):
             return reading
         previous_readings.append(reading)
         names.append(name)
@@ -57,18 +60,15 @@ def vote_on_name(readings: Iterator[Segment]) -> Segment:
 
 def _vote_on_values(readings: Iterator[Segment], parse: Callable[[Line], list[object]]) -> Segment:
     """Return a reading whose parsed values recur. Each disagreement lowers its scores."""
-    previous: list[tuple[list[object], Segment]] = []
-    agreeing: list[Segment] = []
+    groups: defaultdict[tuple[object, ...], list[Segment]] = defaultdict(list)
     for reading in readings:
-        values = parse(Line((reading,)))
-        previous.append((values, reading))
-        agreeing = [other for other_values, other in previous if other_values == values]
-        if values and len(agreeing) == 2:
+        values = tuple(parse(Line((reading,))))
+        groups[values].append(reading)
+        if len(groups[values]) == (2 if values else _MAX_EMPTY_READING_COUNT):
             break
-    else:
-        agreeing = [other for values, other in previous if values][:1] or [previous[0][1]]
-    best = max(agreeing, key=lambda other: sum(other.scores))
-    factor = _DISAGREEMENT_FACTOR ** (len(previous) - len(agreeing))
+    agreeing = groups[max(groups, key=lambda values: (bool(values), len(groups[values])))]
+    best = max(agreeing, key=lambda reading: sum(reading.scores))
+    factor = _DISAGREEMENT_FACTOR ** (sum(map(len, groups.values())) - len(agreeing))
     return replace(best, scores=tuple(score * factor for score in best.scores))
 
 

@@ -24,19 +24,23 @@ _ROLE_LOG_ODDS = {
 }
 _REPEAT_ROLES = (*_ROLE_LOG_ODDS, Role.TAX_BASE, Role.TENDERED)
 _TAX_RATES_PERCENT = (8, 10)
+# With more terms than this, some pair would add up to any value by chance.
+_MAX_TERM_COUNT = 8
 
 
 def extract_amount(lines: list[Line]) -> list[Candidate]:
     """Return the candidates for the total, best first."""
     figures = find_figures(lines)
     median_height = get_median_height(lines)
+    values = {figure.value for figure in figures if figure.role in _ROLE_LOG_ODDS}
+    cross_checks = {value: _weigh_cross_checks(value, figures) for value in values}
     only_price = _find_only_price(lines, figures)
     return rank_candidates(
         Evidence(
             str(figure.value),
             figure.segments,
             _weigh_appearance(figure, median_height)
-            + _weigh_cross_checks(figure.value, figures)
+            + cross_checks[figure.value]
             + sum_weights((figure.value == only_price, 2.0)),
         )
         for figure in figures
@@ -114,15 +118,16 @@ def _list_cash_payments(figures: list[Figure]) -> set[int]:
 
 
 def _list_pair_sums(values: list[int]) -> set[int]:
-    return {first + second for first, second in combinations(values, 2) if first and second}
+    terms = sorted(set(values) - {0})[-_MAX_TERM_COUNT:]
+    return {first + second for first, second in combinations(terms, 2)}
 
 
 def _is_sum_of_parts(value: int, figures: list[Figure]) -> bool:
     """Check subtotal plus tax, where each can be split over two rates, and split payments."""
     subtotals = _list_values(figures, Role.SUBTOTAL, Role.TAX_BASE)
     taxes = _list_values(figures, Role.TAX)
-    subtotal_sums = _list_pair_sums(list(set(subtotals)))
-    payment_sums = _list_pair_sums(list(set(_list_values(figures, Role.PAYMENT, Role.CHARGE))))
+    subtotal_sums = _list_pair_sums(subtotals)
+    payment_sums = _list_pair_sums(_list_values(figures, Role.PAYMENT, Role.CHARGE))
     return value in subtotal_sums | payment_sums or any(
         value - tax in subtotals or value - tax in subtotal_sums
         for tax in {*taxes, *_list_pair_sums(taxes)}

@@ -26,6 +26,7 @@ _NON_MONEY_BEFORE = re.compile(r"(?:[A-Za-z#@×]|[0-9][-:/.,年月時]\ ?)$")
 _NON_MONEY_AFTER = re.compile(
     r"[-:/.,]\ ?[0-9]|[A-Za-z]|\s?[%点個品名枚通人年月日時分秒番号階丁回]"
 )
+_CURRENCY_SUFFIX = re.compile(r"\s?(?:[円圓]|\((?:消費)?税等?込)")
 _BROKEN_GROUP = re.compile(r"[,.][0-9]")
 # Wide digits, and digits written one to a cell, are read with gaps between them: ¥1, 2 8 0.
 _SPACED_DIGITS = re.compile(
@@ -97,7 +98,7 @@ def _close_spaces(match: re.Match[str]) -> str:
 
 
 def _has_currency_mark(match: re.Match[str]) -> bool:
-    return bool(match["prefix"] or re.search("[円圓]", match[0]))
+    return bool(match["prefix"] or _CURRENCY_SUFFIX.match(match.string, match.end("numeral")))
 
 
 def _can_be_money(match: re.Match[str]) -> bool:

@@ -1,7 +1,6 @@
 """The issuer's name, chosen by form and position. There is no list of store names."""
 
 import math
-from difflib import SequenceMatcher
 
 from reshipa.reader.extraction import payee_patterns as patterns
 from reshipa.reader.extraction.candidates import Candidate, sum_weights
@@ -39,9 +38,11 @@ def _estimate_confidence(name: Name, names: list[Name], lines: list[Line]) -> fl
 
 
 def _weigh_wording(name: Name, others: list[Name]) -> float:
-    similar_names = [other for other in others if _are_similar(name.key, other.key)]
+    similar_names = [other for other in others if name.resembles(other)]
     return _weigh_name_form(name, others, similar_names) + sum_weights(
         (similar_names, 1.3),
+        # The full form of a name that the logo shortens.
+        (any(other.is_logo and name.key.startswith(other.key) for other in others), 0.6),
         (patterns.SLOGAN.search(name.text), -1.5),
         (len(name.key) <= 2, -1.0),
     )
@@ -57,7 +58,9 @@ def _weigh_name_form(name: Name, others: list[Name], similar_names: list[Name]) 
         # 駅前店 under a logo names only the location, unless it repeats the logo.
         names_above = _list_names_above(name, others)
         repeats_logo = any(other in similar_names for other in names_above)
-        return 0.5 if repeats_logo or not names_above else -2.0
+        if repeats_logo or not names_above:
+            return 0.5
+        return 0.2 if patterns.KANA_WORD.search(name.text) else -2.0
     return 0.0
 
 
@@ -80,11 +83,3 @@ def _weigh_position(name: Name, others: list[Name], lines: list[Line]) -> float:
 
 def _list_names_above(name: Name, others: list[Name]) -> list[Name]:
     return [other for other in others if other.line_index < name.line_index]
-
-
-def _are_similar(first: str, second: str) -> bool:
-    """Check whether most of the shorter name recurs in the longer one."""
-    blocks = SequenceMatcher(None, first, second).get_matching_blocks()
-    min_block_size = 3 if first.isascii() else 2
-    common_length = sum(block.size for block in blocks if block.size >= min_block_size)
-    return common_length >= 0.6 * min(len(first), len(second))

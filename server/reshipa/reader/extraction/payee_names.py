@@ -2,12 +2,20 @@
 
 import re
 from dataclasses import dataclass
+from functools import cached_property
+from itertools import pairwise
 
 from reshipa.reader.extraction.names import clean_name
-from reshipa.reader.extraction.payee_patterns import ADDRESSEE, COMPANY_FORM, NOT_A_NAME, PRICE
+from reshipa.reader.extraction.payee_patterns import (
+    ADDRESS,
+    ADDRESSEE,
+    COMPANY_FORM,
+    NOT_A_NAME,
+    PRICE,
+)
 from reshipa.reader.lines import Line, Segment, get_median_height, remove_whitespace
 
-_HEADER_LINE_COUNT = 8
+_MAX_HEADER_LINE_COUNT = 8
 _LOGO_HEIGHT_RATIO = 1.3
 
 
@@ -16,35 +24,55 @@ class Name:
     text: str
     segments: tuple[Segment, ...]
     line_index: int
+    is_in_header: bool
     # The height of its print, as a multiple of the receipt's median.
     height_ratio: float
 
-    @property
+    @cached_property
     def key(self) -> str:
         """The letters and digits that distinguish the name, for comparison."""
         return re.sub(r"\W", "", COMPANY_FORM.sub("", self.text)).casefold()
 
-    @property
-    def is_in_header(self) -> bool:
-        return self.line_index < _HEADER_LINE_COUNT
+    @cached_property
+    def bigrams(self) -> set[tuple[str, str]]:
+        return set(pairwise(self.key))
 
     @property
     def is_logo(self) -> bool:
         return self.is_in_header and self.height_ratio > _LOGO_HEIGHT_RATIO
 
+    def resembles(self, other: "Name") -> bool:
+        """Check whether at least half of the shorter name recurs in the longer one."""
+        return 2 * len(self.bigrams & other.bigrams) >= min(len(self.bigrams), len(other.bigrams))
+
 
 def find_names(lines: list[Line]) -> list[Name]:
     """Return the possible names in reading order."""
     median_height = get_median_height(lines)
+    header_length = _count_header_lines(lines)
     names: list[Name] = []
     for line_index, line in enumerate(lines):
         for segment in _list_name_segments(line):
             height_ratio = segment.box.height / median_height
-            name = Name(clean_name(segment), (segment,), line_index, height_ratio)
+            name = Name(
+                clean_name(segment),
+                (segment,),
+                line_index,
+                line_index < header_length,
+                height_ratio,
+            )
             if names and _are_parts_of_one_name(names[-1], name):
                 name = _join_names(names.pop(), name)
             names.append(name)
     return [name for name in names if len(re.sub(r"[\d_]", "", name.key)) >= 2]
+
+
+def _count_header_lines(lines: list[Line]) -> int:
+    """The header ends at the address or the first price; building and item names follow."""
+    for line_count, line in enumerate(lines[:_MAX_HEADER_LINE_COUNT], start=1):
+        if ADDRESS.search(line.compact_text) or PRICE.search(line.compact_text):
+            return line_count
+    return _MAX_HEADER_LINE_COUNT
 
 
 def _list_name_segments(line: Line) -> list[Segment]:
@@ -53,7 +81,7 @@ def _list_name_segments(line: Line) -> list[Segment]:
     return [
         segment
         for index, segment in enumerate(line.segments)
-        if (text := remove_whitespace(clean_name(segment)))
+        if len(text := remove_whitespace(clean_name(segment))) >= 2
         and not NOT_A_NAME.search(text)
         and not ADDRESSEE.search(Line(line.segments[index:]).compact_text)
         and not PRICE.search(Line(line.segments[index:]).compact_text)
@@ -76,5 +104,6 @@ def _join_names(first: Name, second: Name) -> Name:
         f"{first.text} {second.text}",
         first.segments + second.segments,
         first.line_index,
-        max(first.height_ratio, second.height_ratio),
+        first.is_in_header,
+        first.height_ratio + second.height_ratio,
     )

@@ -21,7 +21,7 @@ _DATE_PATTERNS = [
     for pattern in (
         # After an unmistakable year, any one misread character can stand for 年 or 月.
         rf"(?P<year>2\ ?0\ ?[0-9]\ ?[0-9]|{_ERA_YEAR})\s*[^0-9][\s-]*"
-        rf"(?P<month>{_NUMBER})(?:\s*[^0-9:][\s-]*|(?=[0-9]{{2}}日)){_DAY}",
+        rf"(?P<month>{_NUMBER})(?:\s*[^0-9:][\s-]*|(?<=[0-9]{{2}})(?=[0-9]{{2}}日)){_DAY}",
         # A faint 年 is lost, or read as 4.
         rf"(?P<year>20[0-9]{{2}})4?年?(?P<month>[0-9]{{1,2}})月{_DAY}",
         rf"(?<![0-9])(?P<year>{_NUMBER})\s*年[\s-]*(?P<month>{_NUMBER})\s*月[\s-]*{_DAY}",

@@ -16,7 +16,7 @@ from reshipa.reader.ocr.weights import DETECTION_MODEL_PATH
 # The network takes sides that are multiples of this.
 _STRIDE = 32
 # These bound the memory of one detection.
-_MAX_PIXEL_COUNT = 600_000
+_MAX_PIXEL_COUNT = 450_000
 _MAX_SIDE = 4096
 
 

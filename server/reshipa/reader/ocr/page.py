@@ -12,7 +12,7 @@ Vote = Callable[[Iterator[Segment]], Segment]
 # The cost of a line is proportional to its width, so the first reading is narrowed.
 _FIRST_STRETCH = 0.7
 # Stretch, and height as a multiple of the detected height, of each further reading.
-_VARIANTS = ((0.9, 0.85), (1.25, 1.0), (0.7, 0.75), (1.25, 0.75), (0.85, 1.1))
+_VARIANTS = ((0.9, 0.85), (1.25, 0.7), (1.25, 1.0), (0.7, 0.75), (0.85, 1.1))
 _PREFIX_ASPECT_RATIO = 3.5
 
 

@@ -13,10 +13,10 @@ from reshipa.reader.ocr.orientation import OrientationClassifier, align_boxes, r
 from reshipa.reader.ocr.page import Page
 from reshipa.reader.ocr.recognizer import Recognizer
 
-# Both are several times what a long receipt needs. They stop a page of dense text from
+# Both exceed what a long receipt needs. They stop a page of dense text from
 # occupying the reader.
 _MAX_BOX_COUNT = 400
-_MAX_RECOGNIZED_WIDTH = 32_000
+_MAX_RECOGNIZED_WIDTH = 24_000
 
 _CLASSIFIER_MARGIN = 0.3
 _LEGIBILITY_SAMPLE_COUNT = 3
