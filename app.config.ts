@@ -37,7 +37,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'ja', CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ja',
+      CFBundleAllowMixedLocalizations: true,
+      // Required by `ScreenStatusBar`.
+      UIViewControllerBasedStatusBarAppearance: true,
+    },
   },
   android: {
     package: APP_ID,
@@ -46,8 +51,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // The system photo picker needs no storage permission.
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTheme } from '@/infrastructure/theme/ThemeProvider';
+
+import { ScreenStatusBar } from './ScreenStatusBar';
 
 interface ScreenProps extends ViewProps {
   /** Keeps the status bar light in the light scheme too. */
@@ -19,9 +20,10 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors, scheme } = useTheme();
   const isFocused = useIsFocused();
+  const statusBarStyle = hasDarkHeader || scheme === 'dark' ? 'light' : 'dark';
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }, style]} {...viewProps}>
-      {isFocused && <StatusBar style={hasDarkHeader || scheme === 'dark' ? 'light' : 'dark'} />}
+      {isFocused && <ScreenStatusBar style={statusBarStyle} />}
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -13,7 +14,7 @@ export function CrashScreen(): ReactNode {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
-      <StatusBar />
+      {Platform.OS === 'android' && <StatusBar />}
       <EmptyState
         icon="error-outline"
         variant="error"
