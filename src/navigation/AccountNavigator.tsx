@@ -16,6 +16,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** A drag on the image near the screen edge must not trigger swipe-back. */
 const NO_SWIPE_BACK = { gestureEnabled: false };
+/** From iOS 26 a swipe anywhere goes back by default, also one that scrolls a zoomed image. */
+const EDGE_SWIPE_BACK = { fullScreenGestureEnabled: false };
 
 export function AccountNavigator(): ReactNode {
   return (
@@ -24,7 +26,7 @@ export function AccountNavigator(): ReactNode {
       <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
       <Stack.Screen name="Crop" component={CropScreen} options={NO_SWIPE_BACK} />
       <Stack.Screen name="Read" component={ReadScreen} options={NO_SWIPE_BACK} />
-      <Stack.Screen name="Detail" component={DetailScreen} />
+      <Stack.Screen name="Detail" component={DetailScreen} options={EDGE_SWIPE_BACK} />
       <Stack.Screen name="Support" component={SupportScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
