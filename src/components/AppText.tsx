@@ -15,6 +15,7 @@ interface AppTextProps extends Omit<TextProps, 'children'> {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -23,13 +24,19 @@ export function AppText({
   weight,
   color = 'text',
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const { weight: defaultWeight, ...sizeStyle } = TEXT_VARIANTS[variant];
   const fontStyle = getFontStyle(children, weight ?? defaultWeight);
   return (
-    <Text style={[sizeStyle, fontStyle, { color: colors[color] }, style]} {...textProps}>
+    <Text
+      // Unlike `View`, `Text` does not translate `aria-live` for Android.
+      accessibilityLiveRegion={liveRegion}
+      style={[sizeStyle, fontStyle, { color: colors[color] }, style]}
+      {...textProps}
+    >
       {children}
     </Text>
   );
