@@ -16,7 +16,7 @@ test('settings, preferences and licences', async ({ page, t }) => {
     await pressButton(page, t('common.close'));
   }
 
-  await pressButton(page, t('settings.licenses.title'));
+  await pressButton(page, t('settings.licenses.link'));
   await saveScreenshots(page, 'settings-licenses');
 
   await page.getByRole('button', { name: 'MIT' }).first().click();

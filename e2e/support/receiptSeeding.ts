@@ -8,9 +8,7 @@ import { FULL_FRAME_CORNERS } from '@/features/crop/domain/geometry';
 import type { ReceiptValues } from '@/features/receipts/domain/receipt';
 import type { ReceiptMutation } from '@/infrastructure/api/generated';
 
-import { API_URL } from './environment';
-
-const INTEGRATION_TOKEN = 'dev-integration-token';
+import { API_URL, INTEGRATION_TOKEN } from './environment';
 
 function createId() {
   return randomBytes(16).toString('hex').slice(0, 21);

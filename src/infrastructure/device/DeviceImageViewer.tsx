@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import ImageView from 'react-native-image-viewing';
 
 import { ImageViewerHeader } from '@/components/ImageViewerHeader';
 import { ZoomableImageModal } from '@/components/ZoomableImageModal';
 
-import { FIXED_COLORS } from '../theme/colors';
 import { isTabletDevice } from './isTabletDevice';
+import { FIXED_COLORS } from '../theme/colors';
 
 /** A full-screen zoomable image, which is visible for as long as it is mounted. */
 export interface ImageViewerProps {
@@ -17,7 +18,8 @@ export interface ImageViewerProps {
 export function DeviceImageViewer({ uri, onClose }: ImageViewerProps): ReactNode {
   return (
     <>
-      <StatusBar style="light" />
+      {/* On iOS the view controller owns the status bar, and this component logs an error. */}
+      {Platform.OS === 'android' && <StatusBar style="light" />}
       {isTabletDevice() ? (
         // The library assumes a portrait window that fills the screen, which split view is not.
         <ZoomableImageModal uri={uri} onClose={onClose} />

@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 
 import type { Language, Translate } from '@/infrastructure/localization/translator';
 
+import { formatDate, formatEraYear, formatYen } from './formatters';
 import type { Period } from '../domain/period';
 import type { ReceiptTotals } from '../domain/receiptFilter';
-import { formatDate, formatEraYear, formatYen } from './formatters';
 
 /** A fiscal year takes the era in effect at the end of December: 2019 is 令和元年度. */
 export function formatFiscalEraYear(fiscalYear: number, language: Language): string | null {

@@ -8,7 +8,7 @@ export const detail = defineMessages({
     sending: '政務活動費サービスへ送信しています。',
     locked: {
       title: '編集は政務活動費サービスで',
-      message: '取り込み済みのため、アプリでは変更できません。',
+      message: '取込済みのため、アプリでは直せません。',
     },
     notFound: {
       title: 'この領収書は削除されました',

@@ -28,7 +28,7 @@ export const receipts = defineMessages({
       fiscalYear: '%{year}年度(%{eraYear}度)',
       fiscalYearWithoutEra: '%{year}年度',
       fiscalYearTotal: '%{eraYear}度の合計',
-      note: '領収書の日付で集計します。年度は4月から翌年3月までです。',
+      note: '領収書の日付で集計します。\n年度は4月から翌年3月までです。',
     },
     empty: {
       title: '領収書はまだありません',
@@ -40,12 +40,12 @@ export const receipts = defineMessages({
     },
     noMatch: {
       title: '該当する領収書がありません',
-      message: '検索する言葉や条件を変えてお試しください。',
+      message: '条件を変えてお試しください。',
     },
     showAll: 'すべての領収書を表示',
     conflict: {
       changedTitle: '別の端末で変更されています',
-      changedMessage: 'どちらの内容を残すかお選びください。',
+      changedMessage: '残す内容をお選びください。',
       local: { title: 'この端末の内容', action: 'この端末の内容を送信' },
       remote: { title: '別の端末の内容', action: '別の端末の内容を残す' },
       differentImage: '画像の切り抜きも異なります。',

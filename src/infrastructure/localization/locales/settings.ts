@@ -25,6 +25,7 @@ export const settings = defineMessages({
       failed: 'サインアウトできませんでした。%{reason}',
     },
     licenses: {
+      link: 'ライセンス',
       title: 'オープンソースライセンス',
       introduction: 'Reshipaは、次のオープンソースソフトウェアを利用して作られています。',
       noText: 'このソフトウェアには、ライセンスの全文が同梱されていません。',
@@ -54,6 +55,7 @@ export const settings = defineMessages({
       failed: 'Could not sign out. %{reason}',
     },
     licenses: {
+      link: 'Licences',
       title: 'Open-source licences',
       introduction: 'Reshipa is built with the following open-source software.',
       noText: 'This package does not include the full text of its licence.',

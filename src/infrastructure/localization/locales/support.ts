@@ -28,7 +28,7 @@ export const support = defineMessages({
       noRating: '星をタップしてください',
       ratingRequired: '評価を選んでください。',
       comment: 'コメント（任意）',
-      commentPlaceholder: 'よかった点や、改善してほしい点をお聞かせください',
+      commentPlaceholder: 'よかった点や改善点など',
       sent: 'ご意見をありがとうございました',
     },
     faq: {
@@ -93,7 +93,7 @@ export const support = defineMessages({
     contact: {
       title: 'Contact us',
       subject: 'Subject',
-      subjectPlaceholder: 'Example: I cannot send',
+      subjectPlaceholder: 'e.g. Cannot send',
       body: 'Message',
       bodyPlaceholder: 'Tell us what you need help with',
       note: 'Your name and assembly are sent with the message. Add your contact details if you would like a reply.',
@@ -113,7 +113,7 @@ export const support = defineMessages({
       noRating: 'Tap a star',
       ratingRequired: 'Choose a rating.',
       comment: 'Comment (optional)',
-      commentPlaceholder: 'Tell us what works well and what could be better',
+      commentPlaceholder: 'What could be better?',
       sent: 'Thank you for your feedback',
     },
     faq: {

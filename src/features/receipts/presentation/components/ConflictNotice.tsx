@@ -7,10 +7,10 @@ import { Card } from '@/components/Card';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
 
-import type { Receipt, RemoteReceipt, UnappliedEdits } from '../../domain/receipt';
-import { useCommandRunner } from '../hooks/useCommandRunner';
 import { NoticeCard } from './NoticeCard';
 import { ValueList } from './ValueList';
+import type { Receipt, RemoteReceipt, UnappliedEdits } from '../../domain/receipt';
+import { useCommandRunner } from '../hooks/useCommandRunner';
 
 interface NoticeProps {
   receipt: Receipt;
@@ -31,7 +31,7 @@ function RevisionNotice({ receipt, remote }: NoticeProps & { remote: RemoteRecei
       message={t('receipts.conflict.changedMessage')}
     >
       {versions.map(({ choice, values, otherValues }) => (
-        <Card key={choice} style={styles.card}>
+        <Card key={choice} testID={`${choice}-version`} style={styles.card}>
           <AppText role="heading" weight="bold">
             {t(`receipts.conflict.${choice}.title`)}
           </AppText>

@@ -7,7 +7,7 @@ import { ContentColumn } from '@/components/ContentColumn';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
 
-import { isEditable, type Receipt } from '../../domain/receipt';
+import { hasConflict, isEditable, type Receipt } from '../../domain/receipt';
 import { useCommandRunner } from '../hooks/useCommandRunner';
 import { useDeleteReceiptFlow } from '../hooks/useDeleteReceiptFlow';
 
@@ -17,6 +17,7 @@ export function DetailActions({ receipt }: { receipt: Receipt }): ReactNode {
   const { runCommand, isRunning } = useCommandRunner();
   const { requestDelete, isDeleting } = useDeleteReceiptFlow();
   const { id, status } = receipt;
+  const canEdit = status === 'sent' || (isEditable(receipt) && !hasConflict(receipt));
 
   function handleEdit(): void {
     runCommand(async (commands) => {
@@ -36,7 +37,7 @@ export function DetailActions({ receipt }: { receipt: Receipt }): ReactNode {
 
   return (
     <ContentColumn style={styles.actions}>
-      {(status === 'sent' || isEditable(receipt)) && (
+      {canEdit && (
         <Button
           icon="edit"
           label={t('detail.editAndResend')}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { ContentColumn } from '@/components/ContentColumn';
 import { EmptyState } from '@/components/EmptyState';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
+import { NoticeCard } from './NoticeCard';
 import type { ReceiptFilter } from '../../domain/receiptFilter';
 
 interface EmptyReceiptListProps {
@@ -30,14 +32,17 @@ export function EmptyReceiptList({
   }
   const isAllSent = filter.status === 'unsent' && !filter.period && !filter.searchText;
   const reason = isAllSent ? 'allSent' : 'noMatch';
+  // A compact card at the top stays visible above the keyboard during a search.
   return (
-    <EmptyState
-      icon={isAllSent ? 'task-alt' : 'search-off'}
-      variant={isAllSent ? 'success' : 'neutral'}
-      title={t(`receipts.${reason}.title`)}
-      message={t(`receipts.${reason}.message`)}
-    >
-      <Button variant="link" label={t('receipts.showAll')} onPress={onResetFilter} />
-    </EmptyState>
+    <ContentColumn>
+      <NoticeCard
+        icon={isAllSent ? 'task-alt' : 'search-off'}
+        variant={isAllSent ? 'success' : 'info'}
+        title={t(`receipts.${reason}.title`)}
+        message={t(`receipts.${reason}.message`)}
+      >
+        <Button variant="outline" label={t('receipts.showAll')} onPress={onResetFilter} />
+      </NoticeCard>
+    </ContentColumn>
   );
 }

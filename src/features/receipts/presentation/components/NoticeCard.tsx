@@ -15,7 +15,7 @@ interface NoticeCardProps {
   children?: ReactNode;
 }
 
-/** A tinted card that explains a state of a receipt, above the details and choices it offers. */
+/** A tinted card that explains a state, above the details and choices it offers. */
 export function NoticeCard({
   title,
   message,

@@ -52,7 +52,13 @@ export function PeriodBar({ filter, onPeriodChange }: PeriodBarProps): ReactNode
         <Icon name="expand-more" color={colors.link} size={20} />
       </Touchable>
       {totals && (
-        <AppText aria-live="polite" variant="label" weight="bold" color="secondaryText">
+        <AppText
+          aria-live="polite"
+          variant="label"
+          weight="bold"
+          color="secondaryText"
+          style={styles.totals}
+        >
           {formatTotals(totals, t)}
         </AppText>
       )}
@@ -78,4 +84,5 @@ const styles = StyleSheet.create({
   },
   button: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', minHeight: 48 },
   label: { flexShrink: 1 },
+  totals: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

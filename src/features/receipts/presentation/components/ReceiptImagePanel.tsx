@@ -13,8 +13,8 @@ import { useIsTablet } from '@/infrastructure/theme/useIsTablet';
 
 import type { ReceiptSummary } from '../../domain/receipt';
 import { getErrorCodeMessage } from '../errorMessages';
-import { useReceiptImage } from '../hooks/useReceiptImage';
 import { ExpandableImage } from './ExpandableImage';
+import { useReceiptImage } from '../hooks/useReceiptImage';
 
 interface ReceiptImagePanelProps {
   receipt: ReceiptSummary;
@@ -27,7 +27,9 @@ function PanelContent({ receipt }: ReceiptImagePanelProps): ReactNode {
   if (image.status === 'ready') {
     // The full-screen viewer supports portrait only, so a tablet zooms in place.
     return isTablet ? (
-      <ZoomableImage uri={image.uri} label={t('detail.image.label')} />
+      <View style={styles.zoomArea}>
+        <ZoomableImage uri={image.uri} label={t('detail.image.label')} />
+      </View>
     ) : (
       <ExpandableImage uri={image.uri} />
     );
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: FIXED_COLORS.imageCanvas,
   },
+  zoomArea: { flex: 1, padding: SPACING.md, paddingBottom: SPACING.xs },
   placeholder: {
     flexGrow: 1,
     alignItems: 'center',

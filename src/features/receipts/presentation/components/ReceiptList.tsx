@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { ContentColumn } from '@/components/ContentColumn';
@@ -14,10 +14,10 @@ import { RAISED_BUTTON_OVERHANG, useTabBarHeight } from '@/navigation/tabBarLayo
 import type { ReceiptSummary } from '../../domain/receipt';
 import type { ReceiptFilter } from '../../domain/receiptFilter';
 import { getErrorMessage } from '../errorMessages';
-import { useReceiptList } from '../hooks/useReceiptQueries';
 import { LoadError } from './LoadError';
 import { ReceiptListSkeleton } from './ReceiptListSkeleton';
 import { ReceiptRow } from './ReceiptRow';
+import { useReceiptList } from '../hooks/useReceiptQueries';
 
 interface ReceiptListProps {
   filter: ReceiptFilter;
@@ -37,27 +37,28 @@ export function ReceiptList({ filter, header, emptyState }: ReceiptListProps): R
   const { t } = useTranslation();
   const { colors } = useTheme();
   const paddingBottom = useTabBarHeight() + RAISED_BUTTON_OVERHANG;
-  const { data, error, hasNextPage, fetchNextPage, refetch } = useReceiptList(filter);
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useReceiptList(filter);
   const { refresh, isRefreshing } = useReceiptRefresh();
   const listRef = useRef<FlashListRef<ReceiptSummary>>(null);
+  const [rowCountAtEnd, setRowCountAtEnd] = useState(0);
+  const needsNextPage = hasNextPage && rowCountAtEnd === data?.length && !error;
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [filter]);
+  // A change to any receipt cancels a running fetch, so the request is repeated until rows arrive.
+  useEffect(() => {
+    if (needsNextPage && !isFetching) {
+      void fetchNextPage();
+    }
+  }, [needsNextPage, isFetching, fetchNextPage]);
 
   function handleRefresh(): void {
     refresh().catch((refreshError) => {
       const message = t('receipts.refreshFailed', { reason: getErrorMessage(refreshError, t) });
       showToast({ variant: 'error', message });
     });
-  }
-
-  function handleEndReached(): void {
-    if (hasNextPage) {
-      // Cancelling a running refetch would leave outdated rows in the loaded pages.
-      void fetchNextPage({ cancelRefetch: false });
-    }
   }
 
   if (!data) {
@@ -72,7 +73,7 @@ export function ReceiptList({ filter, header, emptyState }: ReceiptListProps): R
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      onEndReached={handleEndReached}
+      onEndReached={() => setRowCountAtEnd(data.length)}
       onEndReachedThreshold={2}
       // The default keeps the old first row in view, which hides a new receipt above it.
       maintainVisibleContentPosition={{ disabled: true }}

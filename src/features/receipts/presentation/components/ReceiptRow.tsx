@@ -9,10 +9,10 @@ import { SPACING } from '@/infrastructure/theme/tokens';
 
 import type { ReceiptSummary } from '../../domain/receipt';
 import { formatYen } from '../formatters';
+import { ReceiptRowNotice } from './ReceiptRowNotice';
 import { useOpenReceipt } from '../hooks/useOpenReceipt';
 import { formatListDate } from '../receiptLabels';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
-import { SendFailureRow } from './SendFailureRow';
 import { StatusBadge } from './StatusBadge';
 
 export function ReceiptRow({ receipt }: { receipt: ReceiptSummary }): ReactNode {
@@ -56,7 +56,9 @@ export function ReceiptRow({ receipt }: { receipt: ReceiptSummary }): ReactNode 
           </View>
         </View>
       </Touchable>
-      {status === 'failed' && <SendFailureRow key={receipt.id} receipt={receipt} />}
+      {(status === 'failed' || receipt.unappliedEdits) && (
+        <ReceiptRowNotice key={receipt.id} receipt={receipt} />
+      )}
     </Card>
   );
 }
@@ -69,9 +71,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
-  payee: { flexGrow: 1, flexBasis: '55%' },
+  payee: { flexGrow: 1, width: '55%' },
   date: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,8 +6,8 @@ import { useTranslation } from '@/infrastructure/localization/LocalizationProvid
 
 import { hasConflict, type ReceiptSummary } from '../../domain/receipt';
 import { getErrorCodeMessage } from '../errorMessages';
-import { useCommandRunner } from '../hooks/useCommandRunner';
 import { NoticeCard } from './NoticeCard';
+import { useCommandRunner } from '../hooks/useCommandRunner';
 
 /** Says what happens next to a receipt that is being sent, has failed or is locked. */
 export function StatusNotice({ receipt }: { receipt: ReceiptSummary }): ReactNode {

@@ -22,7 +22,7 @@ import { ReceiptValuesCard } from '../components/ReceiptValuesCard';
 import { StatusNotice } from '../components/StatusNotice';
 import { useReceipt } from '../hooks/useReceiptQueries';
 
-const TABLET_VALUES_WIDTH = 400;
+const MAX_VALUES_PANE_WIDTH = 400;
 
 function DetailContent({ receiptId }: { receiptId: string }): ReactNode {
   const { t } = useTranslation();
@@ -81,8 +81,8 @@ export function DetailScreen({ route }: RootScreenProps<'Detail'>): ReactNode {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   imagePane: { flex: 1, paddingLeft: SPACING.lg },
-  tabletValuesPane: { width: TABLET_VALUES_WIDTH },
-  phonePane: { flex: 1 },
+  tabletValuesPane: { width: '44%', maxWidth: MAX_VALUES_PANE_WIDTH },
+  phonePane: { width: '100%' },
   scrollContent: { flexGrow: 1 },
   cards: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.xs },
 });

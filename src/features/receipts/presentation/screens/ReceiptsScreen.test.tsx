@@ -105,6 +105,14 @@ describe('rows', () => {
     expect(await findRow()).toHaveTextContent(label, { exact: false });
   });
 
+  it('flags edits that an import left unapplied', async () => {
+    await account.addReceipt({ status: 'imported', unappliedEdits: { isRecropped: true } });
+
+    await renderApp('Receipts', { account });
+
+    expect(await screen.findByText('Some edits were not applied')).toBeOnTheScreen();
+  });
+
   it('shows the sending badge during the upload', async () => {
     fakeApi.overrideRoute('POST /receipts/{id}/image', () => new Promise(() => {}));
     await account.addReceipt({ status: 'queued' });

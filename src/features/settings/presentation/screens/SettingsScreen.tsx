@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ContentColumn } from '@/components/ContentColumn';
@@ -8,9 +8,10 @@ import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
+import { Touchable } from '@/components/Touchable';
 import { APP_VERSION } from '@/infrastructure/config/environment';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
-import { SPACING } from '@/infrastructure/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/infrastructure/theme/tokens';
 import { RAISED_BUTTON_OVERHANG, useTabBarHeight } from '@/navigation/tabBarLayout';
 
 import { AccountCard } from '../components/AccountCard';
@@ -21,7 +22,6 @@ const HELP_LINKS = [
   { routeName: 'Guidelines', icon: 'lightbulb', labelKey: 'settings.guidelines' },
   { routeName: 'Support', icon: 'help', labelKey: 'support.title' },
   { routeName: 'Feedback', icon: 'star', labelKey: 'support.feedback.title' },
-  { routeName: 'Licenses', icon: 'description', labelKey: 'settings.licenses.title' },
 ] as const;
 
 export function SettingsScreen(): ReactNode {
@@ -54,9 +54,16 @@ export function SettingsScreen(): ReactNode {
               onPress={requestSignOut}
             />
           </ListSection>
-          <AppText variant="caption" color="secondaryText" style={styles.version}>
-            {t('settings.version', { version: APP_VERSION })}
-          </AppText>
+          <View style={styles.footer}>
+            <AppText variant="label" color="secondaryText">
+              {t('settings.version', { version: APP_VERSION })}
+            </AppText>
+            <Touchable onPress={() => navigation.navigate('Licenses')} style={styles.link}>
+              <AppText variant="label" weight="semibold" color="link">
+                {t('settings.licenses.link')}
+              </AppText>
+            </Touchable>
+          </View>
         </ContentColumn>
       </ScrollView>
     </Screen>
@@ -64,6 +71,14 @@ export function SettingsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.lg, paddingTop: SPACING.lg },
-  version: { textAlign: 'center' },
+  sections: { gap: SPACING.md, paddingTop: SPACING.lg },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import Toast from 'react-native-toast-message';
 
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
@@ -16,6 +17,8 @@ export function useDiscardGuard(hasUnsentInput: boolean): void {
       cancelLabel: t('support.discard.cancel'),
     });
     if (isConfirmed) {
+      // The Retry button of a visible toast would send the discarded input.
+      Toast.hide();
       navigation.dispatch(data.action);
     }
   });

@@ -10,8 +10,8 @@ import { getErrorMessage } from '@/features/receipts/presentation/errorMessages'
 import { createId } from '@/infrastructure/database/createId';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
-import type { SendForm } from '../../data/supportApi';
 import { useDiscardGuard } from './useDiscardGuard';
+import type { SendForm } from '../../data/supportApi';
 
 interface FormSubmission {
   submitForm: () => void;

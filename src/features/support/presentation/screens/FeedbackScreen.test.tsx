@@ -71,3 +71,16 @@ it('stays filled and offers a retry after a failure', async () => {
   expect(screen.getByRole('radio', { name: /^4 stars/ })).toBeChecked();
   expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('便利です');
 });
+
+it('withdraws the retry when the input is discarded', async () => {
+  setOnline(false);
+  await renderApp('Feedback');
+  await selectFourStars();
+  await pressButton('Send');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Back');
+
+  await screen.findByRole('tab', { name: 'Settings' });
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});

@@ -12,29 +12,33 @@ import { getErrorCodeMessage } from '../errorMessages';
 import { useCommandRunner } from '../hooks/useCommandRunner';
 import { useOpenReceipt } from '../hooks/useOpenReceipt';
 
-export function SendFailureRow({ receipt }: { receipt: ReceiptSummary }): ReactNode {
+/** The footer of a list row whose receipt has failed or has edits that were not applied. */
+export function ReceiptRowNotice({ receipt }: { receipt: ReceiptSummary }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const openReceipt = useOpenReceipt();
   const { runCommand, isRunning } = useCommandRunner();
+  const hasFailed = receipt.status === 'failed';
   return (
     <View style={styles.row}>
-      <AppText variant="label" style={styles.message}>
-        {getErrorCodeMessage(receipt.errorCode, t)}
+      <AppText variant="label" style={[styles.message, hasFailed ? styles.error : styles.warning]}>
+        {hasFailed
+          ? getErrorCodeMessage(receipt.errorCode, t)
+          : t('receipts.conflict.unappliedTitle')}
       </AppText>
-      {hasConflict(receipt) ? (
-        <Button
-          variant="link"
-          label={t('receipts.review')}
-          onPress={() => openReceipt(receipt)}
-          style={styles.button}
-        />
-      ) : (
+      {hasFailed && !hasConflict(receipt) ? (
         <Button
           variant="link"
           label={t('receipts.resend')}
           disabled={isRunning}
           onPress={() => runCommand((commands) => commands.retryReceipt(receipt.id))}
+          style={styles.button}
+        />
+      ) : (
+        <Button
+          variant="link"
+          label={t('receipts.review')}
+          onPress={() => openReceipt(receipt)}
           style={styles.button}
         />
       )}
@@ -45,11 +49,15 @@ export function SendFailureRow({ receipt }: { receipt: ReceiptSummary }): ReactN
 const useStyles = createThemedStyles(({ colors, variants }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     marginHorizontal: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm, color: variants.error.text },
+  message: { flexGrow: 1, width: '65%', paddingVertical: SPACING.sm },
+  error: { color: variants.error.text },
+  warning: { color: variants.warning.text },
   button: { marginRight: -SPACING.sm },
 }));
