@@ -21,7 +21,7 @@ export function ConfirmedOverlay({ isOnline }: { isOnline: boolean }): ReactNode
   }, [message]);
 
   return (
-    <View aria-modal style={styles.scrim}>
+    <View accessibilityViewIsModal style={styles.scrim}>
       <Animated.View entering={ZoomIn.duration(200)} style={styles.card}>
         <Icon name="check-circle" color={variants.success.text} size={88} />
         <AppText variant="heading" style={styles.message}>

@@ -75,7 +75,8 @@ export function FieldList({ editor, header, footer }: FieldListProps): ReactNode
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tabletList: { flex: 1 },
+  // With `flex: 1`, Yoga would keep the phone layout's height after a rotation.
+  tabletList: { flexGrow: 1, flexShrink: 1 },
   phoneList: {
     // The list shrinks to its minimum before the image pane above it starts to.
     flexShrink: 1000,

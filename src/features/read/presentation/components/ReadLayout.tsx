@@ -24,7 +24,7 @@ export function ReadLayout({ imagePane, isEditing, children }: ReadLayoutProps):
   const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const imagePaneStyle = isTablet
-    ? [styles.container, { paddingBottom: insets.bottom + SPACING.sm }]
+    ? [styles.leftPane, { paddingBottom: insets.bottom + SPACING.sm }]
     : [styles.topPane, (isEditing || hasLargeText) && styles.tallTopPane];
   // The margin keeps the dark background behind the whole status bar, whose text is light.
   const panelStyle = isTablet
@@ -57,7 +57,9 @@ const styles = StyleSheet.create({
   },
   // The rows share the height with the image pane directly, and a rotation remounts nothing.
   bottomPanel: { display: 'contents' },
-  topPane: { flexGrow: 1, flexShrink: 1, flexBasis: '34%', minHeight: 0, overflow: 'hidden' },
+  // No `flex` or `flexBasis` here: Yoga keeps a view's first basis when its style changes.
+  leftPane: { flexGrow: 1, width: 0 },
+  topPane: { flexGrow: 1, flexShrink: 1, height: '34%', minHeight: 0, overflow: 'hidden' },
   // Where the rows must scroll anyway, the image that the user copies from gets more room.
-  tallTopPane: { flexBasis: '45%' },
+  tallTopPane: { height: '45%' },
 });
