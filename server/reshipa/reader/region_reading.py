@@ -54,7 +54,9 @@ def _detect_bands(scanner: Scanner, selection: Box) -> Iterator[list[Box]]:
     image = scanner.image
     width, height = image.size
     row = Box(width / 2, selection.center_y, width, selection.height)
-    column = Box(selection.center_x, height / 2, selection.width, height).rotate_direction(1)
+    # In a wide image, a column scaled by the height alone would be thinner than one line.
+    column_length = max(height, 0.4 * width)
+    column = Box(selection.center_x, height / 2, selection.width, column_length).rotate_direction(1)
     for band_length, min_text_height in _ATTEMPTS:
         for strip in (row, column):
             band = replace(strip, height=strip.height + _BAND_THICKNESS * strip.width)

@@ -102,6 +102,7 @@ def _weigh_cross_checks(value: int, figures: list[Figure]) -> float:
         (totals and value + sum(discounts) < 0.9 * totals[0], -1.0),
         # An extra digit, usually a misread ¥.
         (subtotals and occurrence_count == 1 and value > 2 * sum(subtotals), -2.5),
+        # A total from before a discount.
         (any(value - discount in totals for discount in discounts if discount), -3.0),
     )
 

@@ -11,8 +11,11 @@ from reshipa.reader.parsers.numerals import KANJI_NUMERALS
 _FIGURE = re.compile(
     rf"""
     (?P<minus>(?<!-)[-△▲]\ ?)?
+    # The yen sign with any padding, or what the recogniser mistakes it for.
     (?P<prefix>[¥\\][\s*]*|(?<!\w)[YV半夫羊])?
-    (?<![0-9])(?P<numeral>
+    (?<![0-9])(?:(?<=¥)0+(?=[1-9]))?
+    (?P<numeral>
+        # The thousands comma is often read as a period.
         [1-9][0-9]{{0,2}}(?:\s?[,.、]{{1,2}}\s?[0-9][0-9oO]{{2}})+(?![0-9])
         | [0-9{KANJI_NUMERALS}]+(?=[円圓])
         | [0-9]+

@@ -14,6 +14,7 @@ from reshipa.reader.extraction.payee_patterns import (
     PRICE,
 )
 from reshipa.reader.lines import Line, Segment, get_median_height, remove_whitespace
+from reshipa.reader.parsers import parse_payee
 
 _MAX_HEADER_LINE_COUNT = 8
 _LOGO_HEIGHT_RATIO = 1.3
@@ -64,7 +65,9 @@ def find_names(lines: list[Line]) -> list[Name]:
             if names and _are_parts_of_one_name(names[-1], name):
                 name = _join_names(names.pop(), name)
             names.append(name)
-    return [name for name in names if len(re.sub(r"[\d_]", "", name.key)) >= 2]
+    return [
+        name for name in names if parse_payee(name.text) and sum(map(str.isalpha, name.key)) >= 2
+    ]
 
 
 def _count_header_lines(lines: list[Line]) -> int:

@@ -64,7 +64,7 @@ def _weigh_figure(figure: Figure) -> float:
         + sum_weights(
             (figure.has_currency_mark, 2.0),
             (figure.role is Role.UNRELATED, -2.0),
-            (figure.role is Role.UNKNOWN, -0.5),
+            (figure.role is Role.UNKNOWN and not figure.has_currency_mark, -1.2),
             (figure.role in TOTAL_ROLES, 1.0),
             (figure.value < 10, -2.0),
         )
