@@ -45,17 +45,20 @@ export function Banner({ message, icon, variant, action, style }: BannerProps): 
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.input,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  // With large text, the action wraps below the message.
+  message: { flexGrow: 1, width: '60%', paddingVertical: SPACING.sm },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '40%',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

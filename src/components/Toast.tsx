@@ -74,12 +74,16 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     minHeight: 56,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
     boxShadow: SHADOWS.raised,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  // With large text, the action wraps below the message.
+  message: { flexGrow: 1, width: '55%', paddingVertical: SPACING.md },
 });
