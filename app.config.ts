@@ -66,6 +66,8 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    // An app that is built with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {

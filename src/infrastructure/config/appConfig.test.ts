@@ -26,6 +26,14 @@ describe('release configuration', () => {
     expect(schemes).toContain('reshipa');
   });
 
+  test('iOS adopts the scene life cycle', () => {
+    expect(config.ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
+  test('iOS lets each screen set the status bar', () => {
+    expect(config.ios.infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   test('an iPad supports all four orientations, which split view requires', () => {
     expect(config.ios.infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
   });
