@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useFailedCount } from '@/features/receipts/presentation/hooks/useReceiptQueries';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
@@ -11,6 +11,9 @@ import { CaptureTabButton } from './CaptureTabButton';
 import { TabBarBackground } from './TabBarBackground';
 import { RAISED_BUTTON_OVERHANG, useTabBarHeight } from './tabBarLayout';
 import { TabButton } from './TabButton';
+
+/** iOS has no trait for `tab` or `tablist`; VoiceOver recognises tabs by a `tabbar` parent. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     <ThemeProvider scheme={selectedName === 'Capture' ? 'dark' : scheme}>
       <View style={[styles.container, { height: height + RAISED_BUTTON_OVERHANG }]}>
         <TabBarBackground height={height} />
-        <View role="tablist" style={styles.row}>
+        <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.row}>
           <TabButton
             icon="receipt-long"
             label={t('common.tabs.receipts')}
