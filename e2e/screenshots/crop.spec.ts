@@ -26,7 +26,7 @@ test('Crop with a detected receipt', async ({ page, t }) => {
   await page.getByRole('button', { name: t('crop.rotate') }).click();
   await saveScreenshots(page, 'crop-rotated');
 
-  await dragCorner(page, t, 'topRight', { x: -110, y: 70 });
+  await dragCorner(page, t, 'topRight', { x: -125, y: 80 });
   await expect(page.getByText(t('crop.statuses.notConvex'))).toBeVisible();
   await saveScreenshots(page, 'crop-invalid-shape');
 });

@@ -22,18 +22,18 @@ export const capture = defineMessages({
     },
     permissionRequest: {
       title: '領収書をカメラで撮影します',
-      message: '写真から金額・日付・支払先を読み取ります。撮影にはカメラの使用許可が必要です。',
+      message: '金額・日付・支払先を読み取るため、\nカメラの使用許可が必要です。',
       action: '続ける',
     },
     permissionDenied: {
       title: 'カメラの許可が必要です',
-      message: '領収書を撮影するには、端末の設定でレシパにカメラの使用を許可してください。',
+      message: '領収書を撮影するには、端末の設定で\nカメラの使用を許可してください。',
       openSettings: '設定を開く',
       askAgain: 'この画面で許可する',
     },
     unavailable: {
       title: 'カメラを使用できません',
-      message: 'カメラが見つからないか、ほかのアプリが使用中です。保存済みの写真も選べます。',
+      message: 'カメラが見つからないか、\nほかのアプリが使用中です。',
     },
   },
   en: {

@@ -9,7 +9,7 @@ export const crop = defineMessages({
     statuses: {
       detecting: '領収書を探しています…',
       detected: '四隅をドラッグして調整できます',
-      notDetected: '四隅を領収書の角に合わせてください',
+      notDetected: '四隅を領収書に合わせてください',
       notConvex: '枠がねじれたり、へこんだりしないように四隅を動かしてください。',
       tooSmall: '範囲が小さすぎます。枠を広げるか、近づいて撮り直してください。',
       flattening: '画像を整えています…',
