@@ -3,12 +3,12 @@
 import { type Candidate, findCandidates } from './detection/candidates';
 import { enclosePrint } from './detection/enclosePrint';
 import { collectEvidence, type Evidence } from './detection/evidence';
+import { fitToFrame, leavesFrame } from './detection/fitToFrame';
 import { measureMaterial } from './detection/interiorFeatures';
 import { refineOutline } from './detection/refineOutline';
 import { scoreCandidate } from './detection/scoreCandidate';
 import { createWorkingImage } from './detection/workingImage';
 import {
-  clamp,
   type Corners,
   FULL_FRAME_CORNERS,
   getDistance,
@@ -30,8 +30,6 @@ export interface PaperDetection {
 const MIN_IMAGE_SIDE_PX = 32;
 const MIN_CROPPED_AREA_FRACTION = 0.9;
 const MIN_LOG_ODDS = -1;
-/** How far a corner may lie outside the photo, as a fraction of its size, and count as inside. */
-const FRAME_TOLERANCE = 0.015;
 
 function selectCandidate(evidence: Evidence): Candidate | null {
   const candidates = findCandidates(evidence);
@@ -59,8 +57,9 @@ export function detectPaper(image: RgbaImage): PaperDetection | null {
   const evidence = collectEvidence(createWorkingImage(image));
   const candidate = selectCandidate(evidence);
   if (!candidate) return null;
-  if (isAlreadyCropped(candidate, evidence.size))
+  if (isAlreadyCropped(candidate, evidence.size)) {
     return { corners: FULL_FRAME_CORNERS, isTruncated: false };
+  }
 
   const isFrameSide = candidate.sides.map(({ isFrame }) => isFrame);
   const coarseOutline = mapCorners(candidate.corners, ({ x, y }) => ({
@@ -74,11 +73,8 @@ export function detectPaper(image: RgbaImage): PaperDetection | null {
     x: x / image.width,
     y: y / image.height,
   }));
-  const corners = mapCorners(unclamped, ({ x, y }) => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) }));
-  const isTruncated =
-    isFrameSide.includes(true) ||
-    corners.some((corner, index) => getDistance(corner, unclamped[index]) > FRAME_TOLERANCE);
-  return isConvexClockwise(corners) ? { corners, isTruncated } : null;
+  const corners = fitToFrame(unclamped);
+  return isConvexClockwise(corners) ? { corners, isTruncated: leavesFrame(unclamped) } : null;
 }
 
 /** Returns the paper's corners, or null when no paper is found with enough certainty. */

@@ -1,14 +1,12 @@
 import { type Corners, getDistance, type Size, toPixelCoordinates } from './geometry';
 import { DEFAULT_FOCAL_LENGTH_MM, recoverPaperShape } from './perspective';
 
-export { DEFAULT_FOCAL_LENGTH_MM };
-
 /** Standard deviation of ln(actual focal length / assumed focal length). */
 const LOG_FOCAL_LENGTH_DEVIATION = 0.25;
 const MAX_LOG_FOCAL_LENGTH_RATIO = 1;
 const LOG_FOCAL_LENGTH_STEP = 0.01;
 /** Standard deviation of the cosine between the paper's axes, from corner error and uneven cuts. */
-const AXIS_COSINE_DEVIATION = 0.012;
+const AXIS_COSINE_DEVIATION = 0.03;
 
 /**
  * Returns the paper's physical width divided by its height.
@@ -16,11 +14,7 @@ const AXIS_COSINE_DEVIATION = 0.012;
  * The right angle between the paper's axes determines the focal length only when the camera is
  * tilted about both of them, so that constraint is weighed against `focalLengthMm` as a prior.
  */
-export function estimateAspectRatio(
-  corners: Corners,
-  photoSize: Size,
-  focalLengthMm: number = DEFAULT_FOCAL_LENGTH_MM,
-): number {
+function estimateAspectRatio(corners: Corners, photoSize: Size, focalLengthMm: number): number {
   const outline = toPixelCoordinates(corners, photoSize);
   let best = { cost: Infinity, aspectRatio: 1 };
   for (

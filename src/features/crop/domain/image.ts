@@ -2,7 +2,7 @@
 
 import type { Size } from './geometry';
 
-/** Unpremultiplied 8-bit RGBA pixels in row-major order, with no row padding. */
+/** Unpremultiplied 8-bit RGBA pixels in row-major order, 4-byte aligned, with no row padding. */
 export interface RgbaImage extends Size {
   data: Uint8Array;
 }

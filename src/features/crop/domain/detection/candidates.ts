@@ -7,10 +7,10 @@ import {
   toPixelCoordinates,
 } from '../geometry';
 import { selectTopWeighted } from '../statistics';
+import { getColorPenalty, getShapePenalty } from './candidatePenalties';
 import type { Evidence } from './evidence';
 import { findIntersection, getOvershoot, getSupport, type Intersection } from './intersections';
 import { getCosine, getSides, type Line } from './line';
-import { getColorPenalty, getShapePenalty } from './candidatePenalties';
 
 export interface CandidateSide {
   /** True when the side is a border of the photo and not an edge in it. */
@@ -23,7 +23,7 @@ export interface Candidate {
   corners: Quadrilateral;
   /** Side n runs from corner n to the next corner. */
   sides: CandidateSide[];
-  /** A cheap preliminary score, from edges and shape alone. */
+  /** A cheap preliminary score, which only decides the shortlist. */
   weight: number;
 }
 

@@ -1,6 +1,7 @@
 'worklet';
 
 import { clamp } from '../geometry';
+import { getSquaredCosine } from './edges';
 import { getPosition, type Line } from './line';
 import type { SegmentMap } from './segments';
 
@@ -15,7 +16,7 @@ const SAMPLE_STEP_PX = 3;
 /** How far a curled side may deviate from its line. */
 const SEARCH_RADIUS_PX = 4;
 const OFFSET_PENALTY_PER_PX = 0.06;
-const MIN_SUPPORT_COSINE = 0.95;
+const MIN_SUPPORT_SQUARED_COSINE = 0.9;
 
 /** The saliency of the best edge pixel that is near `position` and parallel to `line`. */
 function findSaliency(
@@ -37,8 +38,8 @@ function findSaliency(
   for (let offset = -radius; offset <= radius; offset++) {
     const index = centerIndex + offset * step;
     if (index < 0 || index >= pixelCount || saliency[index] <= best) continue;
-    const cosine = edges.normalY[index] * directionX - edges.normalX[index] * directionY;
-    if (Math.abs(cosine) < MIN_SUPPORT_COSINE) continue;
+    if (getSquaredCosine(edges, index, -directionY, directionX) < MIN_SUPPORT_SQUARED_COSINE)
+      continue;
     best = Math.max(best, saliency[index] * (1 - OFFSET_PENALTY_PER_PX * Math.abs(offset) * scale));
   }
   return best;

@@ -3,25 +3,22 @@
 import type { Size } from '../geometry';
 import { BLUR_GAIN, type Plane } from './plane';
 
-export interface EdgeMap extends Size {
-  /** Indexes of the edge pixels. */
-  indexes: number[];
-  /** Height of the step in 8-bit levels; 0 except at edge pixels. */
-  contrast: Float32Array;
-  normalX: Float32Array;
-  normalY: Float32Array;
-}
-
 interface Gradients {
   gradientX: Int16Array;
   gradientY: Int16Array;
   squaredMagnitudes: Int32Array;
 }
 
+export interface EdgeMap extends Gradients, Size {
+  /** Indexes of the edge pixels. */
+  indexes: number[];
+  /** Height of the step in 8-bit levels; 0 except at edge pixels. */
+  contrast: Uint8ClampedArray;
+}
+
 /** A central difference over a blurred step sees three quarters of its height. */
 const GRADIENT_PER_LEVEL = 0.75 * BLUR_GAIN;
 const MAX_SHADING_RATIO = 0.75;
-const TAN_67_DEGREES = 2.414;
 
 /** At each pixel, takes the gradient of the channel that changes most. */
 function computeGradients(blurredPlanes: Plane[]): Gradients {
@@ -29,13 +26,14 @@ function computeGradients(blurredPlanes: Plane[]): Gradients {
   const gradientX = new Int16Array(width * height);
   const gradientY = new Int16Array(width * height);
   const squaredMagnitudes = new Int32Array(width * height);
-  for (const { values } of blurredPlanes) {
+  for (let channel = 0; channel < blurredPlanes.length; channel++) {
+    const { values } = blurredPlanes[channel];
     for (let y = 1; y < height - 1; y++) {
       for (let index = y * width + 1, end = index + width - 2; index < end; index++) {
         const deltaX = values[index + 1] - values[index - 1];
         const deltaY = values[index + width] - values[index - width];
-        const squaredMagnitude = deltaX * deltaX + deltaY * deltaY;
-        if (squaredMagnitude < squaredMagnitudes[index]) continue;
+        const squaredMagnitude = (deltaX * deltaX + deltaY * deltaY) | 0;
+        if (channel > 0 && squaredMagnitude < squaredMagnitudes[index]) continue;
         squaredMagnitudes[index] = squaredMagnitude;
         gradientX[index] = deltaX;
         gradientY[index] = deltaY;
@@ -49,18 +47,15 @@ function computeGradients(blurredPlanes: Plane[]): Gradients {
 export function findEdges(blurredPlanes: Plane[], minContrast: number): EdgeMap {
   const { width, height } = blurredPlanes[0];
   const { gradientX, gradientY, squaredMagnitudes } = computeGradients(blurredPlanes);
-  const minSquaredMagnitude = Math.round((minContrast * GRADIENT_PER_LEVEL) ** 2);
+  const minSquaredMagnitude = ((minContrast * GRADIENT_PER_LEVEL) ** 2) | 0;
   const indexes: number[] = [];
-  const [contrast, normalX, normalY] = [0, 1, 2].map(() => new Float32Array(width * height));
+  const contrast = new Uint8ClampedArray(width * height);
 
-  for (let index = 2 * (width + 1), end = width * height - index; index < end; index++) {
+  for (let index = 2 * width, end = width * (height - 2); index < end; index++) {
     const squaredMagnitude = squaredMagnitudes[index];
     if (squaredMagnitude < minSquaredMagnitude) continue;
-    const x = gradientX[index];
-    const y = gradientY[index];
-    let step = x * y > 0 ? width + 1 : width - 1;
-    if (Math.abs(x) > TAN_67_DEGREES * Math.abs(y)) step = 1;
-    else if (Math.abs(y) > TAN_67_DEGREES * Math.abs(x)) step = width;
+    const deltaX = gradientX[index];
+    const step = 2 * deltaX * deltaX > squaredMagnitude ? 1 : width;
     if (squaredMagnitude <= squaredMagnitudes[index - step]) continue;
     if (squaredMagnitude < squaredMagnitudes[index + step]) continue;
 
@@ -70,10 +65,14 @@ export function findEdges(blurredPlanes: Plane[], minContrast: number): EdgeMap 
       Math.min(squaredMagnitudes[index - 2 * step], squaredMagnitudes[index + 2 * step]),
     );
     if (shading > MAX_SHADING_RATIO * magnitude) continue;
-    indexes.push(index);
     contrast[index] = (magnitude - shading) / GRADIENT_PER_LEVEL;
-    normalX[index] = x / magnitude;
-    normalY[index] = y / magnitude;
+    if (contrast[index] > 0) indexes.push(index);
   }
-  return { width, height, indexes, contrast, normalX, normalY };
+  return { width, height, gradientX, gradientY, squaredMagnitudes, indexes, contrast };
+}
+
+/** The squared cosine of the angle between the gradient at `index` and the vector (x, y). */
+export function getSquaredCosine(edges: EdgeMap, index: number, x: number, y: number): number {
+  const dotProduct = edges.gradientX[index] * x + edges.gradientY[index] * y;
+  return (dotProduct * dotProduct) / (edges.squaredMagnitudes[index] * (x * x + y * y));
 }

@@ -22,6 +22,7 @@ const MIN_STROKE_COUNT = 2;
 const MIN_DETACHED_STROKE_COUNT = 8;
 const OFFSET_STEP_PX = 2;
 const MAX_ROW_GAP_PX = 12;
+/** As a fraction of the square root of the outline's area. */
 const MAX_EXPANSION_FRACTION = 0.15;
 
 function hasPaperColor(color: SurfaceColor, paperColor: SurfaceColor): boolean {
@@ -46,7 +47,8 @@ function findStrokes(
   }
   const isPaperAt = (position: number): boolean => {
     const { x, y } = getPoint(line, position, 0);
-    return hasPaperColor(getPixelColor(image, x, y), paperColor);
+    const isInFrame = x >= 0 && y >= 0 && x < image.width && y < image.height;
+    return isInFrame && hasPaperColor(getPixelColor(image, x, y), paperColor);
   };
 
   const positions: number[] = [];

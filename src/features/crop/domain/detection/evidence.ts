@@ -7,7 +7,7 @@ import { measureSupport, type SupportedLine } from './edgeSupport';
 import { locatePrint, type PrintEstimate } from './locatePrint';
 import { mergeSegments } from './mergeSegments';
 import { blurPlane } from './plane';
-import { findSegments, type Segment } from './segments';
+import { findSegments, measureStraightness, type Segment } from './segments';
 import { separateInk, type Surface, SURFACE_SCALE } from './surface';
 import type { WorkingImage } from './workingImage';
 
@@ -17,6 +17,7 @@ export interface Evidence {
   surface: Surface;
   print: PrintEstimate;
   printSegments: Segment[];
+  straightness: number;
   lines: SupportedLine[];
 }
 
@@ -41,6 +42,7 @@ export function collectEvidence({ luma, packedColors }: WorkingImage): Evidence 
     surface,
     print,
     printSegments: selectPrintSegments(detailMap.segments, surface, print.paperColor),
+    straightness: measureStraightness(detailMap),
     lines: lines.map((line) => measureSupport(line, detailMap, surfaceMap)),
   };
 }

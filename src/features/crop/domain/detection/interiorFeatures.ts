@@ -13,6 +13,8 @@ interface Material {
   /** 0–1: how much of the interior has that color. */
   uniformity: number;
   inkDensity: number;
+  /** The ink density of the cleanest areas. Print leaves gaps; carpet or granite does not. */
+  speckle: number;
 }
 
 interface InkDistribution {
@@ -27,6 +29,7 @@ const LATTICE_POINT_COUNT = 55;
 const LATTICE_STRIDE = 34;
 const LATTICE_INSET = 0.04;
 const PAPER_LUMA_QUANTILE = 0.65;
+const SPECKLE_QUANTILE = 0.1;
 const BORDER_ZONE_FRACTION = 0.25;
 const HALF_BLANK_INK_FRACTION = 0.02;
 const HALF_ALIGNED_SLOPE = 0.07;
@@ -48,6 +51,7 @@ export function measureMaterial(surface: Surface, corners: Quadrilateral): Mater
   const lumas = samples.map(({ luma }) => luma);
   const warmths = samples.map(({ warmth }) => warmth);
   const tints = samples.map(({ tint }) => tint);
+  const inks = samples.map(({ ink }) => ink);
   const color = {
     luma: getQuantile(lumas, PAPER_LUMA_QUANTILE),
     warmth: getQuantile(warmths, 0.5),
@@ -56,6 +60,7 @@ export function measureMaterial(surface: Surface, corners: Quadrilateral): Mater
   return {
     color,
     uniformity: getMean(samples, (sample) => getColorSimilarity(sample, color)),
+    speckle: getQuantile(inks, SPECKLE_QUANTILE),
     inkDensity: getMean(samples, (sample) => sample.ink * getColorSimilarity(sample, color)),
   };
 }

@@ -1,8 +1,7 @@
 'worklet';
 
-import type { Point } from '../geometry';
-import { getSum } from '../statistics';
-import type { SurfaceColor } from './color';
+import { clamp, type Point } from '../geometry';
+import { LUMA_OFFSET, type SurfaceColor } from './color';
 import { sampleSurface, type Surface, SURFACE_SCALE, type SurfaceSample } from './surface';
 
 interface InkPoint extends Point {
@@ -19,14 +18,26 @@ export interface PrintEstimate {
 
 const GRID_STEP_PX = 7;
 const MIN_INK_DENSITY = 0.2;
+const BIN_COUNT = 512;
 const CENTER_BIAS = 8;
 
-function getWeightedMedian(points: InkPoint[], getValue: (point: InkPoint) => number): number {
-  const sorted = [...points].sort((first, second) => getValue(first) - getValue(second));
-  let remainingWeight = getSum(points, ({ weight }) => weight) / 2;
-  let index = 0;
-  while (remainingWeight > sorted[index].weight) remainingWeight -= sorted[index++].weight;
-  return getValue(sorted[index]);
+/** Approximates the weighted median with a histogram, for values between `min` and `max`. */
+function getWeightedMedian(
+  points: InkPoint[],
+  getValue: (point: InkPoint) => number,
+  min: number,
+  max: number,
+): number {
+  const binWidth = (max - min) / BIN_COUNT;
+  const histogram = new Float64Array(BIN_COUNT);
+  let remainingWeight = 0;
+  for (const point of points) {
+    histogram[clamp(((getValue(point) - min) / binWidth) | 0, 0, BIN_COUNT - 1)] += point.weight;
+    remainingWeight += point.weight / 2;
+  }
+  let bin = 0;
+  while (remainingWeight > histogram[bin]) remainingWeight -= histogram[bin++];
+  return min + (bin + 0.5) * binWidth;
 }
 
 /** Grain and seams count as ink too, so ink on bright surfaces near the center weighs most. */
@@ -35,7 +46,10 @@ export function locatePrint(surface: Surface): PrintEstimate {
   const height = surface.height * SURFACE_SCALE;
   const createInkPoint = (x: number, y: number, sample: SurfaceSample): InkPoint => {
     const squaredOffset = (x / width - 0.5) ** 2 + (y / height - 0.5) ** 2;
-    const weight = sample.ink * sample.luma ** 3 * Math.exp(-CENTER_BIAS * squaredOffset);
+    const weight =
+      Math.max(sample.ink, MIN_INK_DENSITY) *
+      sample.luma ** 3 *
+      Math.exp(-CENTER_BIAS * squaredOffset);
     return { x, y, sample, weight };
   };
 
@@ -52,13 +66,18 @@ export function locatePrint(surface: Surface): PrintEstimate {
   return {
     inkPoints,
     center: {
-      x: getWeightedMedian(inkPoints, ({ x }) => x),
-      y: getWeightedMedian(inkPoints, ({ y }) => y),
+      x: getWeightedMedian(inkPoints, ({ x }) => x, 0, width),
+      y: getWeightedMedian(inkPoints, ({ y }) => y, 0, height),
     },
     paperColor: {
-      luma: getWeightedMedian(inkPoints, ({ sample }) => sample.luma),
-      warmth: getWeightedMedian(inkPoints, ({ sample }) => sample.warmth),
-      tint: getWeightedMedian(inkPoints, ({ sample }) => sample.tint),
+      luma: getWeightedMedian(
+        inkPoints,
+        ({ sample }) => sample.luma,
+        LUMA_OFFSET,
+        LUMA_OFFSET + 255,
+      ),
+      warmth: getWeightedMedian(inkPoints, ({ sample }) => sample.warmth, -1, 1),
+      tint: getWeightedMedian(inkPoints, ({ sample }) => sample.tint, -1, 1),
     },
   };
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { fitLine, getOffset, getPosition, getSine, type Line, type WeightedPoint } from './line';
+import { fitLine, getOffset, getSine, type Line, type WeightedPoint } from './line';
 import type { Segment } from './segments';
 import { selectTopWeighted } from '../statistics';
 

@@ -7,6 +7,8 @@ export interface Plane extends Size {
   values: Int32Array;
 }
 
+export const BLUR_GAIN = 16;
+
 export function createPlane({ width, height }: Size): Plane {
   return { values: new Int32Array(width * height), width, height };
 }
@@ -15,8 +17,7 @@ export function createPlane({ width, height }: Size): Plane {
 // results, which is three reads per pixel instead of nine. Border pixels are repeated.
 
 /** 3×3 binomial blur. The result is not normalized: it is `BLUR_GAIN` times brighter. */
-export function blurPlane(plane: Plane): Plane {
-  const { values, width, height } = plane;
+export function blurPlane({ values, width, height }: Plane): Plane {
   const output = new Int32Array(values.length);
   for (let y = 0; y < height; y++) {
     const up = y > 0 ? -width : 0;
@@ -35,8 +36,6 @@ export function blurPlane(plane: Plane): Plane {
   }
   return { values: output, width, height };
 }
-
-export const BLUR_GAIN = 16;
 
 /** 3×3 maximum filter when `mask` is 0, and minimum filter when it is -1 (which inverts bits). */
 function filterExtremum({ values, width, height }: Plane, mask: 0 | -1): Plane {

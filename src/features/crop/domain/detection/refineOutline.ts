@@ -23,18 +23,16 @@ import {
 import { traceSide } from './traceSide';
 
 /** The search radius of each pass, as a fraction of the square root of the outline's area. */
-const FIRST_RADIUS = 0.045;
-const SECOND_RADIUS = 0.03;
-const SEARCH_RADIUS_FRACTIONS = [FIRST_RADIUS, SECOND_RADIUS];
+const SEARCH_RADIUS_FRACTIONS = [0.045, 0.03];
 /** The part of a side next to a corner whose direction determines that corner. */
 const END_FRACTION = 0.2;
 const MAX_INLIER_OFFSET_PX = 2.5;
 const MIN_PAIR_SEPARATION = 3;
 /** As a fraction of the side's length. A boundary that veers out further is another sheet. */
-const MAX_OUTWARD_SHIFT = 0.05;
+const MAX_OUTWARD_SHIFT = 0.07;
 
 /** Fits a line to the heaviest collinear subset, which ignores a tear or a fingertip. */
-export function fitRobustLine(points: WeightedPoint[]): Line {
+function fitRobustLine(points: WeightedPoint[]): Line {
   let best = { weight: 0, inliers: points };
   for (let first = 0; first < points.length; first++) {
     for (let second = first + MIN_PAIR_SEPARATION; second < points.length; second++) {

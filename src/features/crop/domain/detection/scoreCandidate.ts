@@ -10,38 +10,40 @@ import { measureSide } from './sideFeatures';
 
 /** Log-odds per unit of each feature. docs/cropping.md describes how they were fitted. */
 const FEATURE_WEIGHTS = {
-  edgeSupport: 3.5,
-  overshoot: -8.6,
+  edgeSupport: 3.8,
+  overshoot: -8.7,
   colorStep: 8.3,
-  chromaStep: 1.9,
-  marginInk: -4.7,
+  chromaStep: 1.4,
+  marginInk: -5,
   marginShading: 1,
-  adjacentInk: -2,
-  excludedInk: -6.5,
-  blankness: -5.7,
-  inkDensity: 2.6,
-  printAlignment: 2.5,
-  uniformity: 10,
-  brightness: 4.4,
-  saturation: -4.9,
-  centerOffset: -9.7,
-  tilt: -3.7,
-  skew: -1.2,
-  touchesFrame: -0.7,
-  frameFraction: 4.3,
-  frameSimilarity: -4.5,
-  frameInkDensity: 9.4,
+  adjacentInk: -2.2,
+  excludedInk: -6.4,
+  blankness: -5.6,
+  inkDensity: 2.9,
+  printAlignment: 2.3,
+  uniformity: 9,
+  brightness: 6,
+  saturation: -4,
+  centerOffset: -10,
+  tilt: -4.2,
+  skew: -1.4,
+  touchesFrame: -0.8,
+  frameFraction: 4.4,
+  frameSimilarity: -3.8,
+  frameStraightness: -3,
+  frameSpeckle: -20,
+  frameInkDensity: 8.8,
 };
-const SCORE_BIAS = -10.1;
+const SCORE_BIAS = -9.3;
 /** Limits the penalty for dark paper, so that an underexposed receipt is still found. */
 const MIN_SCORED_LUMA = 130;
 const HALF_SATURATION_INK_DENSITY = 0.04;
 
 type FeatureName = keyof typeof FEATURE_WEIGHTS;
 
-export function measureFeatures(
+function measureFeatures(
   { corners, sides }: Candidate,
-  { size, surface, print, printSegments }: Evidence,
+  { size, surface, print, printSegments, straightness }: Evidence,
 ): Record<FeatureName, number> {
   const material = measureMaterial(surface, corners);
   const ink = measureInkDistribution(print, corners, material.color);
@@ -77,6 +79,8 @@ export function measureFeatures(
     touchesFrame: Number(borders.length > 0),
     frameFraction,
     frameSimilarity: getSum(borders, (border) => border.marginSimilarity) / 4,
+    frameStraightness: frameFraction ** 2 * straightness,
+    frameSpeckle: frameFraction * material.speckle,
     frameInkDensity: frameFraction * Math.sqrt(material.inkDensity),
   };
 }

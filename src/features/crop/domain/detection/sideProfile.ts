@@ -13,10 +13,10 @@ interface ProfileSample {
 
 /** How far the profile extends past the search range on both ends. */
 const PADDING_PX = 12;
-const TANGENT_SPACING_PX = 2;
+const TANGENT_SPACING_PX = 3;
 const PAPER_PROFILE_FRACTION = 0.42;
 /** Paper is seldom darker than what it lies on. */
-const DARKER_PAPER_WEIGHT = 0.3;
+const DARKER_PAPER_WEIGHT = 0.5;
 const HALF_SATURATION_STEP = 12;
 const INSIDE_TOLERANCE = 70;
 const OUTSIDE_TOLERANCE = 12;

@@ -1,6 +1,6 @@
 'worklet';
 
-import { getDistance, type Point } from '../geometry';
+import { clamp, getDistance, type Point } from '../geometry';
 import type { RgbaImage } from '../image';
 import { createLine, getPoint, type WeightedPoint } from './line';
 import { scoreBoundaryOffsets } from './sideProfile';
@@ -8,10 +8,9 @@ import { scoreBoundaryOffsets } from './sideProfile';
 const POINT_COUNT = 40;
 const MAX_SLOPE = 0.3;
 const BEND_PENALTY = 0.35;
-const MAX_OFFSET_PENALTY = 0;
 
 /** Picks one index per row, maximizing the scores minus a penalty for each shift (Viterbi). */
-export function findBestPath(rows: number[][], maxShift: number, shiftPenalty: number): number[] {
+function findBestPath(rows: number[][], maxShift: number, shiftPenalty: number): number[] {
   const predecessors: number[][] = [];
   let totals = rows[0];
   for (const row of rows.slice(1)) {
@@ -39,6 +38,14 @@ export function findBestPath(rows: number[][], maxShift: number, shiftPenalty: n
   return path;
 }
 
+/** The vertex of the parabola through `index` and its neighbors, where `index` is a peak. */
+function interpolatePeak(scores: number[], index: number): number {
+  if (index === 0 || index === scores.length - 1) return index;
+  const rise = scores[index] - scores[index - 1];
+  const fall = scores[index] - scores[index + 1];
+  return rise + fall > 0 ? index + clamp((rise - fall) / (rise + fall), -1, 1) / 2 : index;
+}
+
 /** Follows the paper's boundary within `radius` pixels of the side from `start` to `end`. */
 export function traceSide(
   image: RgbaImage,
@@ -49,9 +56,7 @@ export function traceSide(
   const side = createLine(start, end);
   const spacing = getDistance(start, end) / POINT_COUNT;
   const rows = Array.from({ length: POINT_COUNT }, (_, index) =>
-    scoreBoundaryOffsets(image, side, (index + 0.5) * spacing, radius).map(
-      (score, offsetIndex) => score * (1 - MAX_OFFSET_PENALTY * Math.abs(offsetIndex / radius - 1)),
-    ),
+    scoreBoundaryOffsets(image, side, (index + 0.5) * spacing, radius),
   );
   const meanPeak = rows.reduce((sum, row) => sum + Math.max(...row), 0) / POINT_COUNT;
   const path = findBestPath(
@@ -60,7 +65,11 @@ export function traceSide(
     (BEND_PENALTY * meanPeak) / spacing,
   );
   return path.map((offsetIndex, index) => {
-    const { x, y } = getPoint(side, (index + 0.5) * spacing, radius - offsetIndex);
+    const { x, y } = getPoint(
+      side,
+      (index + 0.5) * spacing,
+      radius - interpolatePeak(rows[index], offsetIndex),
+    );
     return { x, y, weight: rows[index][offsetIndex] + Number.EPSILON };
   });
 }

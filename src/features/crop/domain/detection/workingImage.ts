@@ -5,8 +5,6 @@ import { createPlane, type Plane } from './plane';
 
 /** The reduced copy of the photo in whose pixels lines and candidates are measured. */
 export interface WorkingImage {
-  /** Source pixels per working pixel. */
-  scale: number;
   luma: Plane;
   /** Luma, red and blue in one integer, so that the larger of two values is the brighter color. */
   packedColors: Plane;
@@ -17,6 +15,9 @@ export const LUMA_SHIFT = 20;
 export const RED_SHIFT = 10;
 
 const WORKING_LONG_SIDE_PX = 384;
+/** Channels of an RGBA pixel that is read as one little-endian integer. */
+const RED_BLUE_MASK = 0xff00ff;
+const GREEN_MASK = 0xff00;
 
 /** Averages the 2×2 source pixels at the center of each working pixel. */
 export function createWorkingImage({ data, width, height }: RgbaImage): WorkingImage {
@@ -25,23 +26,28 @@ export function createWorkingImage({ data, width, height }: RgbaImage): WorkingI
   const luma = createPlane(size);
   const packedColors = createPlane(size);
   const inset = Math.max(0, (scale >> 1) - 1);
-  const right = scale > 1 ? 4 : 0;
+  const right = scale > 1 ? 1 : 0;
   const down = right * width;
+  const pixels = new Int32Array(data.buffer, data.byteOffset, width * height);
 
   for (let y = 0, index = 0; y < size.height; y++) {
-    let top = ((y * scale + inset) * width + inset) * 4;
-    for (let x = 0; x < size.width; x++, index++, top += scale * 4) {
-      const topRight = top + right;
-      const bottom = top + down;
-      const bottomRight = bottom + right;
-      const red = data[top] + data[topRight] + data[bottom] + data[bottomRight];
-      const green = data[top + 1] + data[topRight + 1] + data[bottom + 1] + data[bottomRight + 1];
-      const blue = data[top + 2] + data[topRight + 2] + data[bottom + 2] + data[bottomRight + 2];
+    let source = (y * scale + inset) * width + inset;
+    for (const rowEnd = index + size.width; index < rowEnd; index++, source += scale) {
+      const a = pixels[source];
+      const b = pixels[source + right];
+      const c = pixels[source + down];
+      const d = pixels[source + down + right];
+      const redAndBlue =
+        (a & RED_BLUE_MASK) + (b & RED_BLUE_MASK) + (c & RED_BLUE_MASK) + (d & RED_BLUE_MASK);
+      const red = redAndBlue & 0xffff;
+      const blue = redAndBlue >> 16;
+      const green =
+        ((a & GREEN_MASK) + (b & GREEN_MASK) + (c & GREEN_MASK) + (d & GREEN_MASK)) >> 8;
       const brightness = (red + 2 * green + blue) >> 4;
       luma.values[index] = brightness;
       packedColors.values[index] =
         (brightness << LUMA_SHIFT) | ((red >> 2) << RED_SHIFT) | (blue >> 2);
     }
   }
-  return { scale, luma, packedColors };
+  return { luma, packedColors };
 }

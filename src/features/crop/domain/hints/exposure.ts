@@ -14,10 +14,10 @@ const PATCH_GRID_SIZE = 20;
 const SAMPLES_PER_PATCH_SIDE = 5;
 const MIN_PAPER_LUMA = 88;
 const BRIGHT_PAPER_QUANTILE = 0.75;
-const MIN_GLARE_LUMA = 243;
+const MIN_GLARE_LUMA = 240;
 const MIN_GLARE_CONTRAST = 10;
-const UNAFFECTED_PAPER_QUANTILE = 0.4;
-const MIN_GLARE_FRACTION = 0.015;
+const UNAFFECTED_PAPER_QUANTILE = 0.2;
+const MIN_GLARE_FRACTION = 0.01;
 
 export function samplePatches(image: RgbaImage, outline: Quadrilateral): Patch[] {
   const sampleCount = PATCH_GRID_SIZE * SAMPLES_PER_PATCH_SIDE;

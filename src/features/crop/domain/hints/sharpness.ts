@@ -2,10 +2,11 @@
 
 import { interpolateCorners, type Point, type Quadrilateral } from '../geometry';
 import { getLuma, type RgbaImage } from '../image';
+import { getMean } from '../statistics';
 
 const SAMPLE_GRID_SIZE = 56;
-const WIDE_STEP_PX = 5;
-const MAX_EDGE_WIDTH_PX = 3.3;
+const WIDE_STEP_PX = 9;
+const MAX_BLUR_SCORE = 1.05;
 
 function interpolateLuma(image: RgbaImage, x: number, y: number): number {
   const weightX = x - Math.floor(x);
@@ -30,29 +31,28 @@ function findSmoothestAngle(image: RgbaImage, points: Point[]): number {
   return (Math.atan2(2 * covariance, varianceDifference) + Math.PI) / 2;
 }
 
-/**
- * Compares the largest luma changes over one pixel with those over five. The two are equal at a
- * sharp edge, and their ratio is the width of the edge at a blurred one.
- */
-function measureEdgeWidth(image: RgbaImage, points: Point[], angle: number): number {
-  const stepX = Math.cos(angle);
-  const stepY = Math.sin(angle);
-  // Starting at one level per sample makes a featureless image count as sharp.
-  let narrowSum = points.length;
-  let wideSum = points.length;
-  for (const { x, y } of points) {
-    const luma = getLuma(image, x, y);
-    const narrow = interpolateLuma(image, x + stepX, y + stepY) - luma;
-    const wide = interpolateLuma(image, x + WIDE_STEP_PX * stepX, y + WIDE_STEP_PX * stepY) - luma;
-    // The fourth power lets the few samples on an edge outweigh the many on blank paper.
-    narrowSum += narrow * narrow * narrow * narrow;
-    wideSum += wide * wide * wide * wide;
-  }
-  return (wideSum / narrowSum) ** 0.25;
+/** The size of the largest luma changes over `distance` pixels in the direction of `angle`. */
+function measureLumaChange(
+  image: RgbaImage,
+  points: Point[],
+  angle: number,
+  distance: number,
+): number {
+  const stepX = distance * Math.cos(angle);
+  const stepY = distance * Math.sin(angle);
+  // The fourth power lets the few samples on an edge outweigh the many on blank paper.
+  const meanPower = getMean(points, ({ x, y }) => {
+    const change = interpolateLuma(image, x + stepX, y + stepY) - getLuma(image, x, y);
+    return change * change * change * change;
+  });
+  return (1 + meanPower) ** 0.25;
 }
 
-/** The width in pixels, about 1–5, of the print's edges where they are most blurred. */
-export function measureBlur(image: RgbaImage, outline: Quadrilateral): number {
+/**
+ * Scores the print's edges in the direction where they are softest. Blur both widens edges and
+ * fades thin strokes, whereas faded print keeps narrow edges. A blank image scores 1.
+ */
+function measureBlur(image: RgbaImage, outline: Quadrilateral): number {
   const pointCount = SAMPLE_GRID_SIZE ** 2;
   const points = Array.from({ length: pointCount }, (_, index) => {
     const { x, y } = interpolateCorners(
@@ -62,9 +62,16 @@ export function measureBlur(image: RgbaImage, outline: Quadrilateral): number {
     );
     return { x: Math.floor(x), y: Math.floor(y) };
   });
-  return measureEdgeWidth(image, points, findSmoothestAngle(image, points));
+  const angle = findSmoothestAngle(image, points);
+  const contrast = Math.sqrt(
+    measureLumaChange(image, points, angle, WIDE_STEP_PX) *
+      measureLumaChange(image, points, angle + Math.PI / 2, WIDE_STEP_PX),
+  );
+  const steepness = measureLumaChange(image, points, angle, 1);
+  const edgeWidthPx = contrast / steepness;
+  return edgeWidthPx / Math.sqrt(steepness);
 }
 
 export function isBlurred(image: RgbaImage, outline: Quadrilateral): boolean {
-  return measureBlur(image, outline) > MAX_EDGE_WIDTH_PX;
+  return measureBlur(image, outline) > MAX_BLUR_SCORE;
 }

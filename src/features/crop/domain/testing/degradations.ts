@@ -1,5 +1,5 @@
 import { getSignedArea, interpolateCorners, toPixelCoordinates } from '../geometry';
-import { getPixelIndex, type RgbaImage } from '../image';
+import type { RgbaImage } from '../image';
 import { hashCoordinates } from './noise';
 import type { Scene } from './renderScene';
 
@@ -23,16 +23,18 @@ function mapChannels(
 }
 
 export function applyMotionBlur(image: RgbaImage, lengthPx: number, angle: number): RgbaImage {
-  const [directionX, directionY] = [Math.cos(angle), Math.sin(angle)];
-  const radius = Math.floor(lengthPx / 2);
-  return mapChannels(image, (x, y, channel) => {
-    let sum = 0;
-    for (let step = -radius; step <= radius; step++) {
-      const index = getPixelIndex(image, x + 0.5 + step * directionX, y + 0.5 + step * directionY);
-      sum += image.data[index + channel];
+  const { data, width } = image;
+  const sums = new Uint16Array(data.length);
+  for (let step = 0; step < lengthPx; step++) {
+    const distance = step - (lengthPx - 1) / 2;
+    const shift =
+      4 * (Math.round(distance * Math.sin(angle)) * width + Math.round(distance * Math.cos(angle)));
+    for (let index = 0; index < data.length; index++) {
+      const isInside = index + shift >= 0 && index + shift < data.length;
+      sums[index] += data[isInside ? index + shift : index];
     }
-    return sum / (2 * radius + 1);
-  });
+  }
+  return mapChannels(image, (x, y, channel) => sums[(y * width + x) * 4 + channel] / lengthPx);
 }
 
 export function applyDefocus(image: RgbaImage, diameterPx: number): RgbaImage {

@@ -3,7 +3,7 @@ import { createRandom, hashCoordinates } from './noise';
 const { floor, min } = Math;
 
 /** Blank border around the print, as a fraction of the paper's short side. */
-export const PRINT_MARGIN = 0.05;
+const PRINT_MARGIN = 0.05;
 
 const GLYPH_COLUMN_COUNT = 6;
 const GLYPH_ROW_COUNT = 12;

@@ -1,0 +1,32 @@
+import { fitToFrame, leavesFrame } from './fitToFrame';
+import type { Corners } from '../geometry';
+import { getBoxCorners } from '../testing/drawImage';
+
+function createDiamond(topY: number): Corners {
+  return [
+    { x: 0.5, y: topY },
+    { x: 0.9, y: 0.4 },
+    { x: 0.5, y: 0.8 },
+    { x: 0.1, y: 0.4 },
+  ];
+}
+
+describe('fitToFrame', () => {
+  it('clamps a corner that is slightly outside', () => {
+    expect(fitToFrame(createDiamond(-0.01))).toEqual(createDiamond(0));
+  });
+
+  it('returns the bounding box when a corner is far outside', () => {
+    expect(fitToFrame(createDiamond(-0.1))).toEqual(getBoxCorners([0.1, 0, 0.9, 0.8]));
+  });
+});
+
+describe('leavesFrame', () => {
+  it('is false for a corner that touches the border', () => {
+    expect(leavesFrame(createDiamond(0))).toBe(false);
+  });
+
+  it('is true for a side along the border', () => {
+    expect(leavesFrame(getBoxCorners([0.2, 0, 0.8, 0.9]))).toBe(true);
+  });
+});
