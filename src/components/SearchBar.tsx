@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/infrastructure/theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/infrastructure/theme/tokens';
-import { TEXT_VARIANTS } from '@/infrastructure/theme/typography';
+import { getFontStyle, TEXT_VARIANTS } from '@/infrastructure/theme/typography';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -48,7 +48,7 @@ export function SearchBar({ label, clearLabel, onChangeText }: SearchBarProps): 
         enterKeyHint="search"
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.input}
+        style={[styles.input, getFontStyle(label, 'regular')]}
       />
       {hasText && <IconButton icon="close" label={clearLabel} onPress={clearText} />}
     </View>

@@ -10,7 +10,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { createThemedStyles, useTheme } from '@/infrastructure/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/infrastructure/theme/tokens';
-import { TEXT_VARIANTS } from '@/infrastructure/theme/typography';
+import { getFontStyle, TEXT_VARIANTS } from '@/infrastructure/theme/typography';
 
 import { AppText } from '../AppText';
 import { FieldError } from './FieldError';
@@ -61,7 +61,12 @@ export function TextField<Values extends FieldValues>({
         onBlur={onBlur}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.secondaryText}
-        style={[styles.input, inputProps.multiline && styles.multiline, error && styles.invalid]}
+        style={[
+          styles.input,
+          getFontStyle(label, 'regular'),
+          inputProps.multiline && styles.multiline,
+          error && styles.invalid,
+        ]}
         {...inputProps}
       />
       {errorMessage !== undefined && <FieldError message={errorMessage} />}

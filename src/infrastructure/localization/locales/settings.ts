@@ -36,8 +36,8 @@ export const settings = defineMessages({
     display: 'Display',
     help: 'Help',
     guidelines: 'Guidelines',
-    language: { title: 'Language', system: 'Match device', ja: '日本語', en: 'English' },
-    appearance: { title: 'Appearance', system: 'Match device', light: 'Light', dark: 'Dark' },
+    language: { title: 'Language', system: 'System', ja: '日本語', en: 'English' },
+    appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
     version: 'Reshipa %{version}',
     signOut: {
       action: 'Sign out',

@@ -16,6 +16,11 @@ interface NoticeProps {
   receipt: Receipt;
 }
 
+interface ConflictNoticeProps extends NoticeProps {
+  /** Receives the id of the copy that has replaced `receipt`. */
+  onSentAsNew?: (receiptId: string) => void;
+}
+
 function RevisionNotice({ receipt, remote }: NoticeProps & { remote: RemoteReceipt }): ReactNode {
   const { t } = useTranslation();
   const { runCommand, isRunning } = useCommandRunner();
@@ -52,7 +57,7 @@ function RevisionNotice({ receipt, remote }: NoticeProps & { remote: RemoteRecei
   );
 }
 
-function DeletedNotice({ receipt }: NoticeProps): ReactNode {
+function DeletedNotice({ receipt, onSentAsNew }: ConflictNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { runCommand, isRunning } = useCommandRunner();
   return (
@@ -65,7 +70,9 @@ function DeletedNotice({ receipt }: NoticeProps): ReactNode {
       <Button
         label={t('receipts.conflict.sendAsNew')}
         disabled={isRunning}
-        onPress={() => runCommand((commands) => commands.sendAsNewReceipt(receipt.id))}
+        onPress={() =>
+          runCommand((commands) => commands.sendAsNewReceipt(receipt.id).then(onSentAsNew))
+        }
       />
     </NoticeCard>
   );
@@ -97,14 +104,18 @@ function UnappliedNotice({ receipt, edits }: NoticeProps & { edits: UnappliedEdi
 }
 
 /** Explains how the server's record differs from this device's edits, if it does. */
-export function ConflictNotice({ receipt }: NoticeProps): ReactNode {
+export function ConflictNotice({ receipt, onSentAsNew }: ConflictNoticeProps): ReactNode {
   if (receipt.unappliedEdits) {
     return <UnappliedNotice receipt={receipt} edits={receipt.unappliedEdits} />;
   }
   if (receipt.errorCode === 'revision_conflict' && receipt.remote) {
     return <RevisionNotice receipt={receipt} remote={receipt.remote} />;
   }
-  return receipt.errorCode === 'receipt_deleted' && <DeletedNotice receipt={receipt} />;
+  return (
+    receipt.errorCode === 'receipt_deleted' && (
+      <DeletedNotice receipt={receipt} onSentAsNew={onSentAsNew} />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

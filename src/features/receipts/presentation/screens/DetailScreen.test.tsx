@@ -83,6 +83,14 @@ it('locks an imported receipt', async () => {
   expect(screen.queryByRole('button', { name: 'Edit and resend' })).toBeNull();
 });
 
+it('shows the copy after "Send as a new receipt"', async () => {
+  await renderDetail({ status: 'failed', errorCode: 'receipt_deleted' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send as a new receipt' }));
+
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+});
+
 it('says when the receipt no longer exists', async () => {
   await renderApp('Detail', { params: { receiptId: 'deleted-receipt' } });
 

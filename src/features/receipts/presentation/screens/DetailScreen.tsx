@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,11 +23,10 @@ import { useReceipt } from '../hooks/useReceiptQueries';
 
 const MAX_VALUES_PANE_WIDTH = 400;
 
-function DetailContent({ receiptId }: { receiptId: string }): ReactNode {
+function DetailContent({ navigation, route }: RootScreenProps<'Detail'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isTablet = useIsTablet();
-  const { data: receipt, error, refetch } = useReceipt(receiptId);
+  const { data: receipt, error, refetch } = useReceipt(route.params.receiptId);
   if (receipt === undefined) {
     return error && <LoadError error={error} onRetry={refetch} />;
   }
@@ -54,7 +52,10 @@ function DetailContent({ receiptId }: { receiptId: string }): ReactNode {
       <View style={isTablet ? styles.tabletValuesPane : styles.phonePane}>
         <ScrollView contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
           <ContentColumn style={styles.cards}>
-            <ConflictNotice receipt={receipt} />
+            <ConflictNotice
+              receipt={receipt}
+              onSentAsNew={(receiptId) => navigation.setParams({ receiptId })}
+            />
             <StatusNotice receipt={receipt} />
             {!isTablet && <ReceiptImagePanel receipt={receipt} />}
             <ReceiptValuesCard receipt={receipt} />
@@ -67,13 +68,13 @@ function DetailContent({ receiptId }: { receiptId: string }): ReactNode {
   );
 }
 
-export function DetailScreen({ route }: RootScreenProps<'Detail'>): ReactNode {
+export function DetailScreen(screenProps: RootScreenProps<'Detail'>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Screen style={{ paddingBottom: Math.max(insets.bottom, SPACING.lg) }}>
       <StackHeader title={t('detail.title')} />
-      <DetailContent receiptId={route.params.receiptId} />
+      <DetailContent {...screenProps} />
     </Screen>
   );
 }
