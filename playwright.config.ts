@@ -12,8 +12,6 @@ import {
 const SERVER_START_TIMEOUT_MS = 180_000;
 
 export default defineConfig({
-  // The tests share one database, and each starts by emptying it.
-  workers: 1,
   timeout: 150_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
@@ -28,7 +26,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
-    { name: 'acceptance', testDir: 'e2e/acceptance', use: { locale: 'en' } },
+    // The acceptance tests share one database, and each starts by emptying it.
+    { name: 'acceptance', testDir: 'e2e/acceptance', workers: 1, use: { locale: 'en' } },
     { name: 'screenshots-ja', testDir: 'e2e/screenshots', use: { locale: 'ja' } },
     { name: 'screenshots-en', testDir: 'e2e/screenshots', use: { locale: 'en' } },
   ],

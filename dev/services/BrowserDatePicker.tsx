@@ -1,3 +1,7 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -8,9 +12,6 @@ import type { DatePickerProps } from '@/infrastructure/device/DeviceDatePicker';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { createThemedStyles } from '@/infrastructure/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/infrastructure/theme/tokens';
-import dayjs, { type Dayjs } from 'dayjs';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 const DAYS_PER_WEEK = 7;
 const GRID_WEEK_COUNT = 6;

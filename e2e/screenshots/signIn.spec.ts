@@ -16,6 +16,7 @@ test('sign-in idle and linking', async ({ page, t }) => {
 test('sign-in failed', async ({ page, context, t }) => {
   await page.goto('/');
   await expect(page.getByText(t('auth.headline'))).toBeVisible();
+  await page.locator('img').evaluate((logo: HTMLImageElement) => logo.decode());
   await context.setOffline(true);
   await saveScreenshots(page, 'sign-in-failed', async () => {
     await page.getByRole('button', { name: t('auth.linkAccount') }).click();

@@ -1,6 +1,5 @@
 import { type ComponentType, createContext, use } from 'react';
 
-import type { AppearancePreference } from '../theme/colors';
 import type { BackgroundTask } from './backgroundTask';
 import type { Camera } from './camera';
 import type { DatePickerProps } from './DeviceDatePicker';
@@ -9,6 +8,7 @@ import type { Dialogs } from './dialogs';
 import type { ImageFiles } from './imageFiles';
 import type { TokenStore } from './tokenStore';
 import type { WorkletRunner } from './workletRunner';
+import type { AppearancePreference } from '../theme/colors';
 
 /** Everything that cannot run in a browser or under Jest. The entry point supplies it. */
 export interface AppServices {
