@@ -1,7 +1,8 @@
 import type { Size } from '@/features/crop/domain/geometry';
 import type { FieldName } from '@/features/receipts/domain/receipt';
+import { formatEraYear, formatYen } from '@/features/receipts/presentation/formatters';
 
-export interface PaperText {
+interface PaperText {
   text: string;
   /** The anchor that `align` refers to; `y` is the middle of the line. */
   x: number;
@@ -25,7 +26,6 @@ type Row = 'rule' | ({ fontSize?: number } & Partial<Record<PaperText['align'], 
 export const BODY_FONT_SIZE = 24;
 const LINE_HEIGHT = 1.6;
 const MARGIN = 36;
-const REIWA_YEAR_OFFSET = 2018;
 
 function layOutRows(width: number, rows: Row[]): Omit<Paper, 'amountYen' | 'payee'> {
   const anchors = { left: MARGIN, center: width / 2, right: width - MARGIN };
@@ -52,12 +52,8 @@ function layOutRows(width: number, rows: Row[]): Omit<Paper, 'amountYen' | 'paye
 }
 
 function formatEraDate(date: string): string {
-  const [year, month, day] = date.split('-').map(Number);
-  return `令和${year - REIWA_YEAR_OFFSET}年${month}月${day}日`;
-}
-
-function formatYen(amountYen: number): string {
-  return `¥${amountYen.toLocaleString('en-US')}`;
+  const [, month, day] = date.split('-').map(Number);
+  return `${formatEraYear(date, 'ja')}${month}月${day}日`;
 }
 
 export function createStationeryPaper(date: string): Paper {

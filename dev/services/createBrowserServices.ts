@@ -1,3 +1,4 @@
+import { ZoomableImageModal } from '@/components/ZoomableImageModal';
 import type { AppServices } from '@/infrastructure/device/AppServices';
 
 import { browserBackgroundTask } from './browserBackgroundTask';
@@ -5,7 +6,6 @@ import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDialogs } from './browserDialogs';
 import { browserImageFiles } from './browserImageFiles';
-import { BrowserImageViewer } from './BrowserImageViewer';
 import { openBrowserSystemSettings } from './browserSystemSettings';
 import { browserTokenStore } from './browserTokenStore';
 import { browserWorkletRunner } from './browserWorkletRunner';
@@ -17,7 +17,8 @@ export function createBrowserServices(): AppServices {
     DatePicker: BrowserDatePicker,
     dialogs: browserDialogs,
     imageFiles: browserImageFiles,
-    ImageViewer: BrowserImageViewer,
+    // react-native-image-viewing has no web build, so the preview uses the tablets' viewer.
+    ImageViewer: ZoomableImageModal,
     openSystemSettings: openBrowserSystemSettings,
     setSystemColorScheme: (appearance) => {
       document.documentElement.style.colorScheme =

@@ -1,6 +1,6 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { withTimeout } from '@/features/crop/data/withTimeout';
+import { runWithTimeout } from '@/common/runWithTimeout';
 import { DEFAULT_FOCAL_LENGTH_MM } from '@/features/crop/domain/perspective';
 import type { CameraHandle, CameraPhoto } from '@/infrastructure/device/camera';
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
@@ -24,7 +24,7 @@ export async function takeCameraPhoto(
   camera: CameraHandle,
   zoomFactor: number,
 ): Promise<SourcePhoto> {
-  const photo = await withTimeout(camera.takePhoto(), CAPTURE_TIMEOUT_MS);
+  const photo = await runWithTimeout(() => camera.takePhoto(), CAPTURE_TIMEOUT_MS);
   return { ...photo, lensFocalLengthMm: DEFAULT_FOCAL_LENGTH_MM * zoomFactor };
 }
 

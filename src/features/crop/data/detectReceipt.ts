@@ -1,12 +1,12 @@
 import type { SkData } from '@shopify/react-native-skia';
 
+import { runWithTimeout } from '@/common/runWithTimeout';
 import type { WorkletRunner } from '@/infrastructure/device/workletRunner';
 
 import { limitLongSide } from './imageSizes';
 import type { Photo } from './photo';
 import { decodeImage, readResizedPixels, withDisposal } from './skiaImages';
 import { withFileData } from './withFileData';
-import { withTimeout } from './withTimeout';
 import { analyzePhoto, type PhotoAnalysis } from '../domain/analyzePhoto';
 import type { Size } from '../domain/geometry';
 import { ANALYSIS_LONG_SIDE_PX } from '../domain/image';
@@ -21,8 +21,8 @@ function analyzeJpeg(jpeg: SkData, size: Size): PhotoAnalysis {
 /** Finds the corners and checks the photo, off the JS thread. Rejects after 8 seconds. */
 export function detectReceipt(workletRunner: WorkletRunner, photo: Photo): Promise<PhotoAnalysis> {
   const size = limitLongSide(photo.size, ANALYSIS_LONG_SIDE_PX);
-  return withTimeout(
-    withFileData(photo.previewUri, (jpeg) => workletRunner.run(analyzeJpeg, jpeg, size)),
+  return runWithTimeout(
+    () => withFileData(photo.previewUri, (jpeg) => workletRunner.run(analyzeJpeg, jpeg, size)),
     DETECTION_TIMEOUT_MS,
   );
 }

@@ -1,3 +1,4 @@
+import { runWithTimeout } from '@/common/runWithTimeout';
 import type { FieldName, FieldRead, Region } from '@/features/receipts/domain/receipt';
 import type { SyncContext } from '@/features/sync/data/syncContext';
 import { type FieldReading, readField, readFields } from '@/infrastructure/api/generated';
@@ -8,23 +9,13 @@ import type { AutoRead } from '../domain/autoRead';
 import { FIELD_NAMES } from '../domain/fields';
 import { toBandRegion, toImageRegion } from '../domain/regions';
 
+/** Covers all the requests of one read. On iOS, axios's `timeout` limits only idle time. */
 const READ_TIMEOUT_MS = 10_000;
 
 export interface RegionRequest {
   imageUri: string;
   field: FieldName;
   region: Region;
-}
-
-/** Limits all the requests of one read together. On iOS, axios's `timeout` limits only idle time. */
-async function runWithTimeout<Result>(
-  callerSignal: AbortSignal,
-  task: (signal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), READ_TIMEOUT_MS);
-  callerSignal.addEventListener('abort', () => controller.abort());
-  return task(controller.signal).finally(() => clearTimeout(timer));
 }
 
 function toFieldRead(field: FieldName, reading: FieldReading | null): FieldRead | null {
@@ -64,6 +55,27 @@ async function readBand(
   }
 }
 
+async function requestAutoRead(
+  { api, imageFiles, queries }: SyncContext,
+  imageUri: string,
+  signal: AbortSignal,
+): Promise<AutoRead> {
+  const body = { image: await imageFiles.createFormPart(imageUri) };
+  const { data } = await readFields({
+    ...MULTIPART_OPTIONS,
+    client: api,
+    body,
+    signal,
+    throwOnError: true,
+  });
+  const { registrationNumber } = data;
+  return {
+    fieldReads: FIELD_NAMES.flatMap((field) => toFieldRead(field, data[field]) ?? []),
+    registrationNumber,
+    rememberedPayee: registrationNumber && (await queries.findRememberedPayee(registrationNumber)),
+  };
+}
+
 /** Reads one field at a tap or box. Resolves to null if there is no such value there. */
 export function readRegion(
   context: SyncContext,
@@ -72,32 +84,21 @@ export function readRegion(
 ): Promise<FieldRead | null> {
   // A band is a fraction of the upload, but it cuts through the lines of a sideways receipt.
   return runWithTimeout(
-    callerSignal,
     async (signal) =>
       (await readBand(context, request, signal)) ?? requestFieldRead(context, request, signal),
+    READ_TIMEOUT_MS,
+    callerSignal,
   );
 }
 
 export function readReceipt(
-  { api, imageFiles, queries }: SyncContext,
+  context: SyncContext,
   imageUri: string,
   callerSignal: AbortSignal,
 ): Promise<AutoRead> {
-  return runWithTimeout(callerSignal, async (signal) => {
-    const body = { image: await imageFiles.createFormPart(imageUri) };
-    const { data } = await readFields({
-      ...MULTIPART_OPTIONS,
-      client: api,
-      body,
-      signal,
-      throwOnError: true,
-    });
-    const { registrationNumber } = data;
-    return {
-      fieldReads: FIELD_NAMES.flatMap((field) => toFieldRead(field, data[field]) ?? []),
-      registrationNumber,
-      rememberedPayee:
-        registrationNumber && (await queries.findRememberedPayee(registrationNumber)),
-    };
-  });
+  return runWithTimeout(
+    (signal) => requestAutoRead(context, imageUri, signal),
+    READ_TIMEOUT_MS,
+    callerSignal,
+  );
 }

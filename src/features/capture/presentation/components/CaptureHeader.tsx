@@ -7,7 +7,7 @@ import { Banner } from '@/components/Banner';
 import { ContentColumn } from '@/components/ContentColumn';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { useAnnouncement } from '@/features/crop/presentation/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { SPACING } from '@/infrastructure/theme/tokens';

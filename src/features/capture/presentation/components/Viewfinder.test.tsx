@@ -5,7 +5,7 @@ import {
   renderCapture,
   renderLiveCapture,
   setAppState,
-} from '../testing/captureTestSupport';
+} from '../../testing/renderCapture';
 
 function tapPreview(locationX, locationY) {
   fireEvent(screen.getByTestId('focus-area'), 'responderRelease', {

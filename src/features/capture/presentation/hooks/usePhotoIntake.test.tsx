@@ -5,7 +5,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
 import { drawReceiptPhoto, loadSkia, PHOTO_SIZE, writeTestFile } from '@/testing/images/testImages';
 
-import { pressButton, renderLiveCapture } from '../testing/captureTestSupport';
+import { pressButton, renderLiveCapture } from '../../testing/renderCapture';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

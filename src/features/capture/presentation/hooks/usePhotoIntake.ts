@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { normalizePhoto } from '@/features/crop/data/photo';
-import { useExclusiveMutation } from '@/features/crop/presentation/hooks/useExclusiveMutation';
 import { AppError, getErrorCode } from '@/features/sync/domain/appError';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import type { CameraHandle } from '@/infrastructure/device/camera';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';

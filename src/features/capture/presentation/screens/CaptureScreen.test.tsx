@@ -5,7 +5,7 @@ import {
   renderCapture,
   renderLiveCapture,
   setAppState,
-} from '../testing/captureTestSupport';
+} from '../../testing/renderCapture';
 
 function queryPreview() {
   return screen.queryByTestId('camera-preview', { includeHiddenElements: true });

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { ThemeProvider } from '@/infrastructure/theme/ThemeProvider';
@@ -9,7 +10,6 @@ import { ThemeProvider } from '@/infrastructure/theme/ThemeProvider';
 import { CameraNotice } from '../components/CameraNotice';
 import { Viewfinder } from '../components/Viewfinder';
 import { useCameraPermission } from '../hooks/useCameraPermission';
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { usePhotoIntake } from '../hooks/usePhotoIntake';
 
 function CaptureContent(): ReactNode {

@@ -15,7 +15,7 @@ import {
   expectCornerAt,
   getButton,
   renderDetectedCrop,
-} from '../testing/cropTestSupport';
+} from '../../testing/renderCrop';
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');

@@ -3,12 +3,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { SPACING } from '@/infrastructure/theme/tokens';
 
 import type { CornersError } from '../../domain/geometry';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 
 export type DetectionStatus = 'detecting' | 'detected' | 'notDetected';
 

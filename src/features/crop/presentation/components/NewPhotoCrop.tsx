@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
 import { useReceiptCommands } from '@/features/receipts/presentation/hooks/useReceiptCommands';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
@@ -12,7 +13,6 @@ import { flattenImage } from '../../data/flattenImage';
 import { deleteTemporaryPhoto } from '../../data/photo';
 import { type Corners, FALLBACK_CORNERS } from '../../domain/geometry';
 import type { NewPhotoParams } from '../cropParams';
-import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 
 /** Detects the receipt in a new photo. Use creates the draft and replaces Crop with Read. */
 export function NewPhotoCrop({ photo, focalLengthMm }: NewPhotoParams): ReactNode {

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import type { IconName } from '@/components/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { createThemedStyles } from '@/infrastructure/theme/ThemeProvider';
 
 import { STATUS_MIN_HEIGHT } from './CropStatus';
 import type { PhotoHint } from '../../domain/analyzePhoto';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const ICONS: Record<PhotoHint, IconName> = {
   blur: 'blur-on',

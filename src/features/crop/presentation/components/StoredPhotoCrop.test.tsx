@@ -11,7 +11,7 @@ import { renderApp } from '@/testing/renderApp';
 import { createTestAccount } from '@/testing/testAccount';
 
 import { shiftCorners } from '../../domain/geometry';
-import { expectCornerAt, getButton, layOutEditor } from '../testing/cropTestSupport';
+import { expectCornerAt, getButton, layOutEditor } from '../../testing/renderCrop';
 
 beforeAll(loadSkia);
 

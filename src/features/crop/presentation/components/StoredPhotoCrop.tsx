@@ -9,6 +9,7 @@ import { StackHeader } from '@/components/StackHeader';
 import type { Receipt } from '@/features/receipts/domain/receipt';
 import { useReceiptCommands } from '@/features/receipts/presentation/hooks/useReceiptCommands';
 import { useReceiptQueries } from '@/features/receipts/presentation/hooks/useReceiptQueries';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
@@ -19,7 +20,6 @@ import { openStoredPhoto, type Photo } from '../../data/photo';
 import type { Corners } from '../../domain/geometry';
 import { DEFAULT_FOCAL_LENGTH_MM } from '../../domain/perspective';
 import type { RecropParams } from '../cropParams';
-import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 
 function RecropForm({ receipt, photo }: { receipt: Receipt; photo: Photo }): ReactNode {
   const { t } = useTranslation();

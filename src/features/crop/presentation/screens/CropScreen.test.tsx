@@ -10,7 +10,7 @@ import {
   getButton,
   renderCrop,
   renderDetectedCrop,
-} from '../testing/cropTestSupport';
+} from '../../testing/renderCrop';
 
 beforeAll(loadSkia);
 

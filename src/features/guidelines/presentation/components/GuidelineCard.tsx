@@ -7,7 +7,8 @@ import { useTranslation } from '@/infrastructure/localization/LocalizationProvid
 import { SPACING } from '@/infrastructure/theme/tokens';
 
 import { GuidelineExample } from './GuidelineExample';
-import { BAD_SCENES, type GuidelineName, SceneReceipt } from './GuidelineScenes';
+import { BAD_SCENES, SceneReceipt } from './GuidelineScenes';
+import type { GuidelineName } from '../../domain/guidelineNames';
 
 export function GuidelineCard({ name, index }: { name: GuidelineName; index: number }): ReactNode {
   const { t } = useTranslation();

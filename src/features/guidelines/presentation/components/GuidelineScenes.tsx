@@ -4,6 +4,8 @@ import { Circle, Defs, Ellipse, G, Line, RadialGradient, Rect, Stop } from 'reac
 import { ILLUSTRATION_SIZE, ReceiptIllustration } from '@/components/ReceiptIllustration';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 
+import type { GuidelineName } from '../../domain/guidelineNames';
+
 export const SCENE_SIZE = { width: 160, height: 120 };
 
 interface SceneReceiptProps {
@@ -29,8 +31,8 @@ export function SceneReceipt({
   );
 }
 
-/** What each guideline warns against, in the order of the cards. */
-export const BAD_SCENES = {
+/** What each guideline warns against. */
+export const BAD_SCENES: Record<GuidelineName, ReactNode> = {
   glare: (
     <>
       <Defs>
@@ -68,5 +70,3 @@ export const BAD_SCENES = {
   framing: <SceneReceipt centerX={132} centerY={78} scale={0.42} rotationDegrees={10} />,
   distance: <SceneReceipt scale={0.11} />,
 };
-
-export type GuidelineName = keyof typeof BAD_SCENES;

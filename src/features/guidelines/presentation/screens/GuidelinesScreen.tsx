@@ -8,10 +8,8 @@ import { StackHeader } from '@/components/StackHeader';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
 
+import { GUIDELINE_NAMES } from '../../domain/guidelineNames';
 import { GuidelineCard } from '../components/GuidelineCard';
-import { BAD_SCENES, type GuidelineName } from '../components/GuidelineScenes';
-
-const GUIDELINE_NAMES = Object.keys(BAD_SCENES) as GuidelineName[];
 
 export function GuidelinesScreen(): ReactNode {
   const { t } = useTranslation();

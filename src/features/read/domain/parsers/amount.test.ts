@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { MAX_AMOUNT_YEN, parseAmountYen } from './amount';
-import { toFullWidth } from './testing/toFullWidth';
 import cases from '../../../../../fixtures/parser-cases.json';
+import { toFullWidth } from '../../testing/toFullWidth';
 
 fc.configureGlobal({ seed: 1 });
 

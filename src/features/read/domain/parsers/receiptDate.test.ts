@@ -2,8 +2,8 @@ import dayjs from 'dayjs';
 import * as fc from 'fast-check';
 
 import { parseReceiptDate } from './receiptDate';
-import { toFullWidth } from './testing/toFullWidth';
 import cases from '../../../../../fixtures/parser-cases.json';
+import { toFullWidth } from '../../testing/toFullWidth';
 
 fc.configureGlobal({ seed: 1 });
 

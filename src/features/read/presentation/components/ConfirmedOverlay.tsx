@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { createThemedStyles, useTheme } from '@/infrastructure/theme/ThemeProvider';
@@ -15,11 +16,7 @@ export function ConfirmedOverlay({ isOnline }: { isOnline: boolean }): ReactNode
   const { variants } = useTheme();
   const styles = useStyles();
   const message = t(isOnline ? 'read.confirmed' : 'read.confirmedOffline');
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <View accessibilityViewIsModal style={styles.scrim}>
       <Animated.View entering={ZoomIn.duration(200)} style={styles.card}>

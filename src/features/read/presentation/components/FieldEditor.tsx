@@ -6,12 +6,12 @@ import { IconButton } from '@/components/IconButton';
 import type { FieldName } from '@/features/receipts/domain/receipt';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
+import { useHasLargeText } from '@/infrastructure/theme/useHasLargeText';
 
 import { FieldInput } from './FieldInput';
 import { PayeeSuggestions } from './PayeeSuggestions';
 import { YenKeypad } from './YenKeypad';
 import { applyKeypadKey, type KeypadKey } from '../../domain/keypad';
-import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { ReceiptEditor } from '../hooks/useReceiptEditor';
 
 interface FieldEditorProps {

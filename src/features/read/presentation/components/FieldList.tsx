@@ -4,12 +4,12 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { FieldName } from '@/features/receipts/domain/receipt';
 import { createThemedStyles } from '@/infrastructure/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/infrastructure/theme/tokens';
+import { useHasLargeText } from '@/infrastructure/theme/useHasLargeText';
 import { useIsTablet } from '@/infrastructure/theme/useIsTablet';
 
 import { FieldRow } from './FieldRow';
 import { KEYPAD_HEIGHT } from './YenKeypad';
 import { FIELD_NAMES } from '../../domain/fields';
-import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { ReceiptEditor } from '../hooks/useReceiptEditor';
 
 /** The height of one edited row with its margins: a fixed part, and text at a font scale of 1. */

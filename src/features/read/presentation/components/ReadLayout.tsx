@@ -6,9 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { useTheme } from '@/infrastructure/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/infrastructure/theme/tokens';
+import { useHasLargeText } from '@/infrastructure/theme/useHasLargeText';
 import { useIsTablet } from '@/infrastructure/theme/useIsTablet';
-
-import { useHasLargeText } from '../hooks/useHasLargeText';
 
 interface ReadLayoutProps {
   imagePane: ReactNode;

@@ -6,8 +6,8 @@ import { fakeWorkletRunner } from '@/testing/fakeWorkletRunner';
 import { createTestPhoto, PAPER_CORNERS } from '@/testing/images/testImages';
 import { renderApp } from '@/testing/renderApp';
 
-import type { PhotoAnalysis } from '../../domain/analyzePhoto';
-import type { Point } from '../../domain/geometry';
+import type { PhotoAnalysis } from '../domain/analyzePhoto';
+import type { Point } from '../domain/geometry';
 
 /** Lays the editor out so that a 3:4 photo is displayed at 300 × 400. */
 export async function layOutEditor() {
