@@ -2,7 +2,7 @@
 
 Environment variables, all optional:
   DATABASE_URL          created and migrated at start (postgresql+psycopg:///reshipa_dev)
-  REDIS_URL             also starts a Celery worker; without it, jobs run in-process
+  REDIS_URL             also starts a Celery worker; without it, tasks run in-process
   DEV_BIND_ADDRESS      this computer's LAN address, to serve a phone as well as loopback
   API_PORT              (8000)
   EXPENSE_SERVICE_PORT  (8001)

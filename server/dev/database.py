@@ -1,5 +1,9 @@
 """Creation and removal of PostgreSQL databases."""
 
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 import psycopg
 from psycopg import sql
 
@@ -20,6 +24,18 @@ def prepare_database(database_url: str) -> None:
         reason = str(error).splitlines()[0]
         raise ConfigError(f"DATABASE_URL: cannot open or create {url}: {reason}") from None
     migrate_database(database_url)
+
+
+@contextmanager
+def create_temporary_database(server_url: str, name_prefix: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of `server_url`, then drop it."""
+    url = parse_database_url(server_url).set(database=f"{name_prefix}_{secrets.token_hex(8)}")
+    database_url = url.render_as_string(hide_password=False)
+    prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def drop_database(database_url: str) -> None:

@@ -14,6 +14,11 @@ def find_free_port() -> int:
         return int(listener.getsockname()[1])
 
 
+def is_port_open(port: int) -> bool:
+    with socket.socket() as connection:
+        return connection.connect_ex((LOOPBACK_ADDRESS, port)) == 0
+
+
 @contextmanager
 def serve_http(app: Flask, bind_address: str, port: int) -> Iterator[None]:
     """Serve `app` from a background thread until the block exits."""

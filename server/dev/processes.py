@@ -10,6 +10,15 @@ from typing import TextIO
 
 from reshipa.config import Config
 
+GUNICORN_COMMAND = [sys.executable, "-m", "gunicorn", "--config=python:reshipa.gunicorn_config"]
+CELERY_WORKER_COMMAND = [
+    sys.executable,
+    "-m",
+    "celery",
+    "--app=reshipa.worker",
+    "--quiet",
+    "worker",
+]
 STOP_TIMEOUT_SECONDS = 20
 
 
@@ -37,10 +46,8 @@ def run_process(
 def run_celery_worker(
     config: Config, log_file: TextIO | None = None
 ) -> AbstractContextManager[subprocess.Popen[bytes]]:
-    arguments = ["--app=reshipa.worker", "--quiet", "worker", "--concurrency=1", "--without-gossip"]
-    return run_process(
-        [sys.executable, "-m", "celery", *arguments], create_environment(config), log_file
-    )
+    command = [*CELERY_WORKER_COMMAND, "--concurrency=1", "--without-gossip"]
+    return run_process(command, create_environment(config), log_file)
 
 
 def create_environment(config: Config) -> dict[str, str]:

@@ -8,7 +8,7 @@ from PIL.Image import Image
 from reshipa.media_store import DirectoryMediaStore
 from reshipa.reader.types import FieldName, FieldReading, Reader, ReceiptReading, Region
 
-CANNED_READINGS = {
+STUB_READINGS = {
     FieldName.AMOUNT: FieldReading("¥1,280", "1280", 0.93, Region(0.6, 0.6, 0.3, 0.05)),
     FieldName.DATE: FieldReading("2024年5月12日", "2024-05-12", 0.93, Region(0.1, 0.25, 0.4, 0.04)),
     FieldName.PAYEE: FieldReading(
@@ -45,14 +45,14 @@ class ControlledReader:
 
     def read_field(self, image: Image, field: FieldName, region: Region) -> FieldReading:
         if self._controls.use_stub_reader:
-            return replace(CANNED_READINGS[field], region=region)
+            return replace(STUB_READINGS[field], region=region)
         return self._reader.read_field(image, field, region)
 
     def read_fields(self, image: Image) -> ReceiptReading:
         if self._controls.use_stub_reader:
             return ReceiptReading(
-                amount=CANNED_READINGS[FieldName.AMOUNT],
-                date=CANNED_READINGS[FieldName.DATE],
-                payee=CANNED_READINGS[FieldName.PAYEE],
+                amount=STUB_READINGS[FieldName.AMOUNT],
+                date=STUB_READINGS[FieldName.DATE],
+                payee=STUB_READINGS[FieldName.PAYEE],
             )
         return self._reader.read_fields(image)

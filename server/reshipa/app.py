@@ -10,16 +10,16 @@ from reshipa.auth.oidc import init_oidc_client
 from reshipa.config import Config, parse_database_url
 from reshipa.error_handlers import register_error_handlers
 from reshipa.extensions import db
-from reshipa.jobs import init_celery
 from reshipa.media_store import MediaStore
 from reshipa.reader.types import Reader
 from reshipa.request_limits import init_request_limits
 from reshipa.sockets import SocketLimitMiddleware, init_sockets
+from reshipa.task_queue import init_celery
 
 ENGINE_OPTIONS = {
     "connect_args": {
         "connect_timeout": 5,
-        # A host that dies in a transaction must not hold an account's lock, nor make the
+        # A host that crashes in a transaction must not hold an account's lock, nor make the
         # requests that wait for that lock exhaust the pool.
         "options": "-c lock_timeout=10s -c idle_in_transaction_session_timeout=60s",
     },

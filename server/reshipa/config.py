@@ -65,7 +65,7 @@ def validate_database_url(database_url: str) -> None:
 
 
 def validate_directory(path: str) -> None:
-    # Creating a missing directory would hide an unmounted share, and strand images on one host.
+    # Creating a missing directory would hide an unmounted share, and store images on one host.
     if not Path(path).is_dir():
         raise ValidationError(f"must be an existing directory, got {path!r}")
 

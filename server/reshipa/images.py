@@ -10,7 +10,7 @@ from PIL import Image, ImageOps
 from reshipa.errors import ApiError, ErrorCode
 
 MAX_PIXEL_COUNT = 4096 * 4096
-# Pillow reports corrupt chunks and EXIF data with whichever exception its parser meets.
+# Pillow reports corrupt chunks and EXIF data with any of these exception types.
 DECODING_ERRORS = (LookupError, OSError, SyntaxError, TypeError, ValueError, struct.error)
 
 

@@ -2,17 +2,16 @@
 
 import os
 import time
-import uuid
 from dataclasses import replace
 
 import pytest
 from sqlalchemy import create_engine
 
-from dev.database import drop_database, prepare_database
+from dev.database import create_temporary_database
 from dev.mailbox import serve_mailbox
 from dev.network import LOOPBACK_ADDRESS, find_free_port
 from reshipa.app import create_app
-from reshipa.config import Config, parse_database_url
+from reshipa.config import Config
 from reshipa.extensions import Model, db
 from reshipa.media_store import DirectoryMediaStore
 from tests.helpers.clients import INTEGRATION_TOKEN, IntegrationClient, sign_in
@@ -23,12 +22,9 @@ from tests.helpers.redis_server import RedisServer
 @pytest.fixture(scope="session")
 def database_url():
     """A new database on the server of DATABASE_URL, built by the migrations."""
-    server_url = parse_database_url(os.environ.get("DATABASE_URL") or "postgresql://")
-    test_url = server_url.set(database=f"reshipa_test_{uuid.uuid4().hex}")
-    database_url = test_url.render_as_string(hide_password=False)
-    prepare_database(database_url)
-    yield database_url
-    drop_database(database_url)
+    server_url = os.environ.get("DATABASE_URL") or "postgresql://"
+    with create_temporary_database(server_url, "reshipa_test") as database_url:
+        yield database_url
 
 
 @pytest.fixture(scope="session")
@@ -105,11 +101,11 @@ def create_test_app(config, media_store):
     """A factory that takes a reader and Config overrides."""
     apps = []
 
-    def create(reader=None, **overrides):
+    def create_tracked_app(reader=None, **overrides):
         apps.append(create_app(replace(config, **overrides), media_store, reader or BlankReader()))
         return apps[-1]
 
-    yield create
+    yield create_tracked_app
     for app in apps:
         with app.app_context():
             db.engine.dispose()

@@ -40,13 +40,13 @@ def test_only_public_routes_accept_an_invalid_token(app, token):
     assert list_accessible_routes(app, BearerClient(app, token)) == PUBLIC_ROUTES
 
 
-def test_integration_token_opens_only_integration_routes(app, expense_service):
+def test_integration_token_authorizes_only_integration_routes(app, expense_service):
     expected_routes = PUBLIC_ROUTES | list_integration_routes(app)
 
     assert list_accessible_routes(app, expense_service) == expected_routes
 
 
-def test_session_token_opens_all_but_integration_routes(app, member, monkeypatch):
+def test_session_token_authorizes_all_but_integration_routes(app, member, monkeypatch):
     monkeypatch.setattr("reshipa.auth.sessions.revoke_session", lambda session_id: None)
     expected_routes = set(list_routes(app)) - list_integration_routes(app)
 

@@ -1,22 +1,23 @@
 """The production entry points as real processes: gunicorn and a Celery worker, on Redis."""
 
 import subprocess
-import sys
 from dataclasses import replace
 
 import pytest
 import requests
 import socketio
 
-from dev.network import LOOPBACK_ADDRESS, find_free_port
-from dev.processes import create_environment, run_celery_worker, run_process
+from dev.network import LOOPBACK_ADDRESS, find_free_port, is_port_open
+from dev.processes import (
+    CELERY_WORKER_COMMAND,
+    GUNICORN_COMMAND,
+    create_environment,
+    run_celery_worker,
+    run_process,
+)
 from tests.helpers.clients import INTEGRATION_TOKEN
 from tests.helpers.concurrency import TIMEOUT_SECONDS, wait_until
 from tests.helpers.factories import create_support_request
-from tests.helpers.redis_server import is_port_open
-
-GUNICORN_COMMAND = [sys.executable, "-m", "gunicorn", "--config=python:reshipa.gunicorn_config"]
-CELERY_COMMAND = [sys.executable, "-m", "celery", "--app=reshipa.worker", "worker"]
 
 
 @pytest.fixture
@@ -85,7 +86,9 @@ def test_access_log_omits_the_query_string(api_url, access_log_path):
     assert "provider-code" not in access_log_path.read_text()
 
 
-@pytest.mark.parametrize("command", [GUNICORN_COMMAND, CELERY_COMMAND], ids=["gunicorn", "celery"])
+@pytest.mark.parametrize(
+    "command", [GUNICORN_COMMAND, CELERY_WORKER_COMMAND], ids=["gunicorn", "celery"]
+)
 def test_entry_point_refuses_to_start_without_its_secrets(production_config, command):
     environment = create_environment(replace(production_config, secret_key=""))
 

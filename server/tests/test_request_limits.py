@@ -28,7 +28,7 @@ def test_multipart_body_just_under_the_limit_is_accepted(member):
     assert member.post_image(create_id(), content).status_code == 200
 
 
-def test_300_queued_receipts_drain_within_one_window(member, clock):
+def test_300_queued_receipts_are_accepted_within_one_window(member, clock):
     clock.move_to("2024-05-12T00:00:00Z", tick=False)
 
     statuses = [member.send_receipt()["status"] for _ in range(300)]

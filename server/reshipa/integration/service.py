@@ -10,10 +10,10 @@ from sqlalchemy import select
 
 from reshipa.auth.models import Account
 from reshipa.extensions import db
-from reshipa.jobs import enqueue_task
 from reshipa.receipts.changes import lock_account, record_change
 from reshipa.receipts.models import Receipt, ReceiptStatus
 from reshipa.receipts.tasks import publish_receipt_statuses
+from reshipa.task_queue import enqueue_task
 
 
 class ImportResult(StrEnum):
@@ -46,7 +46,7 @@ def mark_receipts_imported(account_id: UUID, items: Sequence[ImportItem]) -> lis
     receipts_by_id = {receipt.id: receipt for receipt in receipts}
     report = [
         ImportReportItem(
-            item.id, import_receipt(account, receipts_by_id.get(item.id), item.revision)
+            item.id, mark_receipt_imported(account, receipts_by_id.get(item.id), item.revision)
         )
         for item in items
     ]
@@ -57,7 +57,9 @@ def mark_receipts_imported(account_id: UUID, items: Sequence[ImportItem]) -> lis
     return report
 
 
-def import_receipt(locked_account: Account, receipt: Receipt | None, revision: int) -> ImportResult:
+def mark_receipt_imported(
+    locked_account: Account, receipt: Receipt | None, revision: int
+) -> ImportResult:
     if receipt is None:
         return ImportResult.NOT_FOUND
     if receipt.status is ReceiptStatus.DELETED:

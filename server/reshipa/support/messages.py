@@ -15,7 +15,7 @@ charset.add_charset("utf-8", header_enc=charset.SHORTEST, body_enc=charset.BASE6
 
 def create_message(submission: Submission, account: Account) -> Message:
     subject = format_header_text(f"[Reshipa] {submission.format_title()}")
-    # The verified identity comes first, so that user text cannot pose as it.
+    # The verified identity comes first, so that user text cannot spoof it.
     body = (
         f"氏名: {account.display_name}\n"
         f"議会: {account.assembly_name}\n"

@@ -7,9 +7,9 @@ from sqlalchemy import or_
 from sqlalchemy.dialects.postgresql import insert
 
 from reshipa.extensions import db
-from reshipa.jobs import enqueue_task
 from reshipa.support.models import Feedback, SupportRequest
 from reshipa.support.tasks import send_submission_mail
+from reshipa.task_queue import enqueue_task
 
 
 @dataclass(frozen=True)

@@ -10,9 +10,9 @@ from sqlalchemy import select
 
 from reshipa.auth.models import Account
 from reshipa.extensions import db
-from reshipa.jobs import enqueue_task
 from reshipa.support.messages import create_message
 from reshipa.support.models import Feedback, Submission, SupportRequest
+from reshipa.task_queue import enqueue_task
 
 MODELS_BY_TABLE_NAME: dict[str, type[Submission]] = {
     SupportRequest.__tablename__: SupportRequest,
@@ -55,7 +55,7 @@ def send_submission_mail(table_name: str, account_id: UUID, submission_id: str) 
 
 @shared_task
 def resend_unsent_mail() -> None:
-    """Enqueue the submissions whose task was lost or used up its retries."""
+    """Enqueue the submissions whose task was lost or exhausted its retries."""
     cutoff_time = datetime.now(UTC) - RESEND_DELAY
     for table_name, model in MODELS_BY_TABLE_NAME.items():
         keys = db.session.execute(

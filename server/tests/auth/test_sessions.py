@@ -40,7 +40,7 @@ def test_token_signed_with_another_secret_key_is_rejected(app, create_test_app):
     assert not is_signed_in(AppClient(app, token))
 
 
-def test_cookie_of_another_site_does_not_hide_the_token(member):
+def test_cookie_of_another_site_does_not_override_the_token(member):
     member.set_cookie("remember_token", "unrelated")
 
     assert is_signed_in(member)

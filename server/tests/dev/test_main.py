@@ -6,11 +6,10 @@ import sys
 
 import pytest
 
-from dev.network import LOOPBACK_ADDRESS, find_free_port
+from dev.network import LOOPBACK_ADDRESS, find_free_port, is_port_open
 from dev.processes import run_process
 from dev.settings import DevSettings
 from tests.helpers.concurrency import TIMEOUT_SECONDS, wait_until
-from tests.helpers.redis_server import is_port_open
 
 COMMAND = [sys.executable, "-m", "dev"]
 

@@ -3,12 +3,9 @@
 from urllib.parse import parse_qs, urlsplit
 
 import pytest
-from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from dev.settings import OIDC_CLIENT_ID, OIDC_CLIENT_SECRET
-from tests.helpers.factories import create_id
-
-CODE_VERIFIER = "v" * 43
+from tests.helpers.factories import CODE_CHALLENGE, CODE_VERIFIER, create_id
 
 
 @pytest.fixture
@@ -19,7 +16,7 @@ def query(settings):
         "redirect_uri": f"{settings.api_url}/auth/callback",
         "scope": "openid profile",
         "nonce": create_id(),
-        "code_challenge": create_s256_code_challenge(CODE_VERIFIER),
+        "code_challenge": CODE_CHALLENGE,
         "code_challenge_method": "S256",
     }
 

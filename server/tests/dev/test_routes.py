@@ -47,7 +47,7 @@ def test_real_reader_is_the_default(member):
 @pytest.mark.parametrize(
     ("field", "expected"), [("amount", "1280"), ("date", "2024-05-12"), ("payee", "あおば文具店")]
 )
-def test_stub_reader_returns_the_canned_value_of_the_field(dev_client, member, field, expected):
+def test_stub_reader_returns_the_fixed_value_of_the_field(dev_client, member, field, expected):
     dev_client.put("/dev/controls", json={"useStubReader": True})
 
     assert read_field(member, field)["parsedValue"] == expected

@@ -12,7 +12,7 @@ def test_empty_variable_keeps_the_default():
     assert load_settings({"API_PORT": ""}).api_port == 8000
 
 
-def test_phone_is_sent_to_the_lan_address_to_sign_in():
+def test_issuer_url_uses_the_lan_address():
     config = create_api_config(DevSettings(dev_bind_address="192.0.2.10"), smtp_port=25)
 
     assert config.oidc_issuer_url == "http://192.0.2.10:8001"

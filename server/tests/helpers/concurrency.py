@@ -36,7 +36,7 @@ def run_race(app, first_request, *later_requests):
             is_paused.set()
             may_commit.wait()
 
-    def is_settled():
+    def are_later_requests_blocked_or_done():
         running_count = sum(not future.done() for future in futures[1:])
         return count_lock_waiters(engine) == running_count
 
@@ -46,7 +46,7 @@ def run_race(app, first_request, *later_requests):
             wait_until(is_paused.is_set)
             for request in later_requests:
                 futures.append(executor.submit(request))
-                wait_until(is_settled)
+                wait_until(are_later_requests_blocked_or_done)
         finally:
             may_commit.set()
     return [future.result() for future in futures]

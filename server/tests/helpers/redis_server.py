@@ -1,10 +1,9 @@
 """A private Redis server, which a test can stop, suspend and start again."""
 
 import signal
-import socket
 import subprocess
 
-from dev.network import LOOPBACK_ADDRESS, find_free_port
+from dev.network import LOOPBACK_ADDRESS, find_free_port, is_port_open
 from tests.helpers.concurrency import wait_until
 
 
@@ -29,8 +28,3 @@ class RedisServer:
     def stop(self):
         self._process.kill()
         self._process.wait()
-
-
-def is_port_open(port):
-    with socket.socket() as connection:
-        return connection.connect_ex((LOOPBACK_ADDRESS, port)) == 0

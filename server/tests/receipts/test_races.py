@@ -99,7 +99,7 @@ def test_second_of_two_edits_gets_the_first_as_a_conflict(app, member):
     assert second_response.json["receipt"] == first_response.json
 
 
-def test_cursor_does_not_skip_a_commit_that_lands_while_paging(app, member):
+def test_cursor_does_not_skip_a_commit_between_two_pages(app, member):
     slow_id, fast_id = create_id(), create_id()
     slow_mutation = create_mutation(member.upload_image(slow_id))
     fast_mutation = create_mutation(member.upload_image(fast_id))
@@ -131,7 +131,7 @@ def test_clean_up_during_put_keeps_the_image(app, member, clock):
     assert member.get(f"/receipts/{receipt_id}/image").data == create_image()
 
 
-def test_put_during_clean_up_asks_for_the_image_again(app, member, clock):
+def test_put_during_clean_up_returns_image_not_found(app, member, clock):
     receipt_id = create_id()
     mutation = create_mutation(member.upload_image(receipt_id))
     clock.shift(timedelta(hours=25))

@@ -10,11 +10,11 @@ from tests.helpers.factories import create_edit, create_id, create_image
 
 @pytest.fixture
 def run_clean_up(app, clock):
-    def run(*, after_hours):
+    def run_task(*, after_hours):
         clock.shift(timedelta(hours=after_hours))
         run_scheduled_task(app, tasks.delete_unreferenced_images)
 
-    return run
+    return run_task
 
 
 def test_unreferenced_image_is_kept_for_24_hours(member, media_store, run_clean_up):
