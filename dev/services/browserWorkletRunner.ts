@@ -7,7 +7,7 @@ const PAINT_DELAY_MS = 20;
 
 /** A browser has no worklet runtimes, so the work runs on the main thread. */
 export const browserWorkletRunner: WorkletRunner = {
-  async run(worklet, ...args) {
+  async runWorklet(worklet, ...args) {
     const { workletFault } = useCaptureControls.getState();
     if (workletFault === 'fails') throw new Error('workletFault is "fails"');
     if (workletFault === 'hangs') await new Promise(() => undefined);

@@ -1,5 +1,5 @@
 import type { WorkletRunner } from '@/infrastructure/device/workletRunner';
 
 export const fakeWorkletRunner: WorkletRunner = {
-  run: async (worklet, ...args) => worklet(...args),
+  runWorklet: async (worklet, ...args) => worklet(...args),
 };

@@ -33,6 +33,6 @@ function copyToRuntime(value: unknown): unknown {
 
 /** Runs a worklet from its source text, with no access to the module that defined it. */
 export const isolatedWorkletRunner: WorkletRunner = {
-  run: async (worklet, ...args) =>
+  runWorklet: async (worklet, ...args) =>
     (copyToRuntime(worklet) as typeof worklet)(...(copyToRuntime(args) as typeof args)),
 };

@@ -7,7 +7,7 @@ import { BackgroundTaskResult } from 'expo-background-task';
 import { Paths } from 'expo-file-system';
 import { AppRegistry } from 'react-native';
 
-import { buildReceiptReading, replyWith } from '@/features/read/testing/readApiFakes';
+import { buildReceiptReading, stubReply } from '@/features/read/testing/readApiFakes';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { createErrorResponse } from '@/testing/api/FakeReceiptServer';
 import { getImageSize } from '@/testing/images/testImages';
@@ -22,7 +22,9 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   createWorkletRuntime: () => ({}),
   runOnRuntimeAsync: (_runtime, worklet, ...args) =>
-    jest.requireActual('@/testing/workletInspection').isolatedWorkletRunner.run(worklet, ...args),
+    jest
+      .requireActual('@/testing/workletInspection')
+      .isolatedWorkletRunner.runWorklet(worklet, ...args),
 }));
 
 /** Width divided by height of the paper in the camera's photo. */
@@ -44,7 +46,7 @@ beforeEach(() => {
       ? { status: 200, data: session }
       : createErrorResponse(400, 'code_invalid'),
   );
-  replyWith('POST /read/fields', buildReceiptReading());
+  stubReply('POST /read/fields', buildReceiptReading());
 });
 
 async function pressButton(name: string) {

@@ -13,11 +13,11 @@ function subtractNumbers(minuend, subtrahend) {
 }
 
 it('passes the arguments and resolves to the result', async () => {
-  expect(await deviceWorkletRunner.run(subtractNumbers, 5, 3)).toBe(2);
+  expect(await deviceWorkletRunner.runWorklet(subtractNumbers, 5, 3)).toBe(2);
 });
 
 it('creates one runtime for all calls', async () => {
-  await deviceWorkletRunner.run(subtractNumbers, 1, 1);
-  await deviceWorkletRunner.run(subtractNumbers, 2, 2);
+  await deviceWorkletRunner.runWorklet(subtractNumbers, 1, 1);
+  await deviceWorkletRunner.runWorklet(subtractNumbers, 2, 2);
   expect(createWorkletRuntime).toHaveBeenCalledTimes(1);
 });

@@ -9,7 +9,7 @@ export interface WorkletRunner {
    * Runs `worklet` off the JS thread, one call at a time. `worklet` and every function that it
    * calls need the `'worklet'` directive.
    */
-  run<Args extends unknown[], Result>(
+  runWorklet<Args extends unknown[], Result>(
     worklet: (...args: Args) => Result,
     ...args: Args
   ): Promise<Result>;
@@ -18,7 +18,7 @@ export interface WorkletRunner {
 let runtime: WorkletRuntime | undefined;
 
 export const deviceWorkletRunner: WorkletRunner = {
-  run(worklet, ...args) {
+  runWorklet(worklet, ...args) {
     // Created on first use, so that a launch for background sending starts no second runtime.
     runtime ??= createWorkletRuntime({ name: 'image-processing' });
     return runOnRuntimeAsync(runtime, worklet, ...args);

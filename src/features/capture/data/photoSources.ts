@@ -15,7 +15,7 @@ export interface SourcePhoto extends CameraPhoto {
 
 /** The native promise may never settle if the camera closes during a capture. */
 const CAPTURE_TIMEOUT_MS = 15_000;
-/** Intake decodes the whole photo, at 4 bytes a pixel. */
+/** `normalizePhoto` decodes the whole photo, at 4 bytes a pixel. */
 const MAX_LIBRARY_PIXEL_COUNT = 70_000_000;
 
 export class PhotoTooLargeError extends Error {}

@@ -16,7 +16,7 @@ it('finds the paper under the rules of a worklet runtime', async () => {
 it('times out after 8 seconds', async () => {
   jest.useFakeTimers();
   const handleError = jest.fn();
-  detectReceipt({ run: () => new Promise(() => {}) }, createTestPhoto()).catch(handleError);
+  detectReceipt({ runWorklet: () => new Promise(() => {}) }, createTestPhoto()).catch(handleError);
 
   await jest.advanceTimersByTimeAsync(7999);
   expect(handleError).not.toHaveBeenCalled();

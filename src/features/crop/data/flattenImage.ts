@@ -4,8 +4,8 @@ import type { WorkletRunner } from '@/infrastructure/device/workletRunner';
 
 import { getOutputSizes, getWarpSize, type OutputKind } from './imageSizes';
 import type { Photo } from './photo';
-import { decodeImage, resizeImage, warpImage, withDisposal } from './skiaImages';
-import { withFileData } from './withFileData';
+import { runWithFileData } from './runWithFileData';
+import { decodeImage, resizeImage, warpImage, runWithDisposal } from './skiaImages';
 import { getFlattenedSize } from '../domain/flattenedSize';
 import type { Corners, Size } from '../domain/geometry';
 import { getFlatteningHomography, type Homography } from '../domain/homography';
@@ -22,7 +22,7 @@ function renderOutputs(
   outputSizes: Record<OutputKind, Size>,
 ): FlattenedImages {
   'worklet';
-  let image = withDisposal(decodeImage(jpeg), (photo) => warpImage(photo, homography, warpSize));
+  let image = runWithDisposal(decodeImage(jpeg), (photo) => warpImage(photo, homography, warpSize));
 
   // Each output is resized from the previous one, so the calls go from largest to smallest.
   function encodeOutput(kind: OutputKind): Uint8Array {
@@ -58,7 +58,7 @@ export async function flattenImage(
   const outputSizes = getOutputSizes(flattenedSize);
   const warpSize = getWarpSize(flattenedSize, outputSizes.reading);
   const homography = getFlatteningHomography(corners, photo.size, warpSize);
-  return withFileData(photo.uri, (jpeg) =>
-    workletRunner.run(renderOutputs, jpeg, homography, warpSize, outputSizes),
+  return runWithFileData(photo.uri, (jpeg) =>
+    workletRunner.runWorklet(renderOutputs, jpeg, homography, warpSize, outputSizes),
   );
 }

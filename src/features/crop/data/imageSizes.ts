@@ -9,22 +9,22 @@ const THUMBNAIL_SHORT_SIDE_PX = 192;
 
 export type OutputKind = 'reading' | 'upload' | 'thumbnail';
 
-function scaleDown({ width, height }: Size, scale: number): Size {
+function reduceSize({ width, height }: Size, scale: number): Size {
   const scaleLength = (length: number): number =>
     Math.max(1, Math.round(length * Math.min(1, scale)));
   return { width: scaleLength(width), height: scaleLength(height) };
 }
 
 export function limitLongSide(size: Size, maxLengthPx: number): Size {
-  return scaleDown(size, maxLengthPx / Math.max(size.width, size.height));
+  return reduceSize(size, maxLengthPx / Math.max(size.width, size.height));
 }
 
 function limitShortSide(size: Size, maxLengthPx: number): Size {
-  return scaleDown(size, maxLengthPx / Math.min(size.width, size.height));
+  return reduceSize(size, maxLengthPx / Math.min(size.width, size.height));
 }
 
 export function limitPixelCount(size: Size): Size {
-  return scaleDown(size, Math.sqrt(MAX_PIXEL_COUNT / (size.width * size.height)));
+  return reduceSize(size, Math.sqrt(MAX_PIXEL_COUNT / (size.width * size.height)));
 }
 
 export function getPreviewSize(photoSize: Size): Size {

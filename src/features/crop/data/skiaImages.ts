@@ -17,7 +17,7 @@ import type { Homography } from '../domain/homography';
 import type { RgbaImage } from '../domain/image';
 
 /** Frees the native memory of `resource` when `callback` ends, not at a later garbage collection. */
-export function withDisposal<Resource extends { dispose(): void }, Result>(
+export function runWithDisposal<Resource extends { dispose(): void }, Result>(
   resource: Resource,
   callback: (resource: Resource) => Result,
 ): Result {
@@ -46,21 +46,21 @@ function createSurface({ width, height }: Size): SkSurface {
 }
 
 /** `MipmapMode.Linear` would blend in a level of more than twice the output size, which aliases. */
-function drawResized(canvas: SkCanvas, image: SkImage, size: Size): void {
+function drawResizedImage(canvas: SkCanvas, image: SkImage, size: Size): void {
   canvas.scale(size.width / image.width(), size.height / image.height());
   canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
 }
 
 export function resizeImage(image: SkImage, size: Size): SkImage {
-  return withDisposal(createSurface(size), (surface) => {
-    drawResized(surface.getCanvas(), image, size);
+  return runWithDisposal(createSurface(size), (surface) => {
+    drawResizedImage(surface.getCanvas(), image, size);
     return surface.makeImageSnapshot();
   });
 }
 
 /** Skia uses no mipmaps under perspective, so `homography` must shrink by less than 2. */
 export function warpImage(image: SkImage, homography: Homography, size: Size): SkImage {
-  return withDisposal(createSurface(size), (surface) => {
+  return runWithDisposal(createSurface(size), (surface) => {
     const canvas = surface.getCanvas();
     canvas.concat(homography);
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None);
@@ -70,9 +70,9 @@ export function warpImage(image: SkImage, homography: Homography, size: Size): S
 
 export function readResizedPixels(image: SkImage, size: Size): RgbaImage {
   const { width, height } = size;
-  return withDisposal(createSurface(size), (surface) => {
+  return runWithDisposal(createSurface(size), (surface) => {
     const canvas = surface.getCanvas();
-    drawResized(canvas, image, size);
+    drawResizedImage(canvas, image, size);
     const data = canvas.readPixels(0, 0, {
       width,
       height,

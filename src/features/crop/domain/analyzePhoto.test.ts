@@ -67,6 +67,8 @@ describe('on a worklet runtime', () => {
 
   it('gives the same result when rebuilt from its serialized code and closures', async () => {
     const { image } = renderScene({ background: 'woodGrain', curl: 0.08 });
-    expect(await isolatedWorkletRunner.run(analyzePhoto, image)).toEqual(analyzePhoto(image));
+    expect(await isolatedWorkletRunner.runWorklet(analyzePhoto, image)).toEqual(
+      analyzePhoto(image),
+    );
   });
 });

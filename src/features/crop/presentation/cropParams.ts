@@ -7,8 +7,8 @@ export interface NewPhotoParams {
   focalLengthMm: number;
 }
 
-export interface RecropParams {
+export interface StoredPhotoParams {
   receiptId: string;
 }
 
-export type CropParams = NewPhotoParams | RecropParams;
+export type CropParams = NewPhotoParams | StoredPhotoParams;

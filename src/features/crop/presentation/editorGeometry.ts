@@ -1,6 +1,6 @@
 'worklet';
 
-import { clamp, type Corners, type Point, type Size } from '../domain/geometry';
+import { clamp, type Corners, mapCorners, type Point, type Size } from '../domain/geometry';
 
 /** The position and size of the displayed photo, in layout coordinates of the editor. */
 export type PhotoFrame = Point & Size;
@@ -51,15 +51,14 @@ export function moveCorner(corners: Corners, index: number, { x, y }: Point): Co
   return movedCorners;
 }
 
-export function interpolateCorners(from: Corners, to: Corners, progress: number): Corners {
-  const getCorner = (index: number): Point => ({
-    x: from[index].x + (to[index].x - from[index].x) * progress,
-    y: from[index].y + (to[index].y - from[index].y) * progress,
-  });
-  return [getCorner(0), getCorner(1), getCorner(2), getCorner(3)];
+export function blendCorners(from: Corners, to: Corners, progress: number): Corners {
+  return mapCorners(from, ({ x, y }, index) => ({
+    x: x + (to[index].x - x) * progress,
+    y: y + (to[index].y - y) * progress,
+  }));
 }
 
-/** Above the handle, or swung towards the middle where the top of the editor leaves no room. */
+/** Above the handle, or rotated towards the middle where the top of the editor leaves no room. */
 export function getMagnifierCenter(handle: Point, editorWidth: number): Point {
   const margin = MAGNIFIER_SIZE / 2 + 4;
   const y = Math.max(margin, handle.y - MAGNIFIER_OFFSET);

@@ -15,18 +15,21 @@ export async function layOutEditor() {
   fireEvent(await screen.findByTestId('corner-editor'), 'layout', { nativeEvent: { layout } });
 }
 
-/** Opens Crop on a new photo. `analyze` replaces detection; flattening is real. */
+/** Opens Crop on a new photo. `analyzePhoto` replaces detection; flattening is real. */
 export async function renderCrop(
-  analyze: () => Promise<PhotoAnalysis> = async () => ({ corners: PAPER_CORNERS, hint: null }),
+  analyzePhoto: () => Promise<PhotoAnalysis> = async () => ({ corners: PAPER_CORNERS, hint: null }),
 ) {
   const photo = createTestPhoto();
-  const run = jest.fn().mockImplementation(fakeWorkletRunner.run).mockImplementationOnce(analyze);
+  const runWorklet = jest
+    .fn()
+    .mockImplementation(fakeWorkletRunner.runWorklet)
+    .mockImplementationOnce(analyzePhoto);
   const { account } = await renderApp('Crop', {
     params: { photo, focalLengthMm: 52 },
-    services: { workletRunner: { run } },
+    services: { workletRunner: { runWorklet } },
   });
   await layOutEditor();
-  return { account, photo, runWorklet: run };
+  return { account, photo, runWorklet };
 }
 
 export async function renderDetectedCrop() {

@@ -16,7 +16,7 @@ export const FIELD_NAMES = ['amount', 'date', 'payee'] as const satisfies FieldN
 /** The text of each row, whether it was typed, picked or read. */
 export type FieldTexts = Record<FieldName, string>;
 
-/** A stored value wins over its typed text, because 12/24 parses to another year later on. */
+/** A stored value takes precedence over its typed text, because 12/24 later parses to another year. */
 export function getFieldTexts(receipt: Receipt): FieldTexts {
   const { amountYen, receiptDate, payee, typedTexts } = receipt;
   return {

@@ -31,14 +31,14 @@ export function getBand(region: Region, { width, height }: Size): Band {
   return { y: topPx / height, h: (bottomPx - topPx) / height };
 }
 
-function mapVertically({ x, y, w, h }: Region, mapY: (y: number) => number): Region {
+function mapRegionY({ x, y, w, h }: Region, mapY: (y: number) => number): Region {
   return createRegion({ x, y: mapY(y) }, { x: x + w, y: mapY(y + h) });
 }
 
 export function toBandRegion(imageRegion: Region, band: Band): Region {
-  return mapVertically(imageRegion, (y) => (y - band.y) / band.h);
+  return mapRegionY(imageRegion, (y) => (y - band.y) / band.h);
 }
 
 export function toImageRegion(bandRegion: Region, band: Band): Region {
-  return mapVertically(bandRegion, (y) => band.y + y * band.h);
+  return mapRegionY(bandRegion, (y) => band.y + y * band.h);
 }

@@ -24,7 +24,7 @@ export function buildReceiptReading(overrides: Partial<ReceiptReading> = {}): Re
   };
 }
 
-export function replyWith(route: ReadRoute, data: FieldReading | ReceiptReading) {
+export function stubReply(route: ReadRoute, data: FieldReading | ReceiptReading) {
   fakeApi.overrideRoute(route, () => ({ status: 200, data }));
 }
 

@@ -7,7 +7,7 @@ import { useTranslation } from '@/infrastructure/localization/LocalizationProvid
 import { RAISED_BUTTON_OVERHANG, useTabBarHeight } from '@/navigation/tabBarLayout';
 
 import { CaptureHeader } from './CaptureHeader';
-import type { PhotoIntake } from '../hooks/usePhotoIntake';
+import type { PhotoInput } from '../hooks/usePhotoInput';
 
 const APPEARANCES = {
   permissionRequest: { icon: 'photo-camera', variant: 'info' },
@@ -17,18 +17,18 @@ const APPEARANCES = {
 
 interface CameraNoticeProps {
   reason: keyof typeof APPEARANCES;
-  intake: PhotoIntake;
+  photoInput: PhotoInput;
   /** The buttons that can make the camera usable. */
   children: ReactNode;
 }
 
 /** Explains why there is no camera image. The photo library stays available. */
-export function CameraNotice({ reason, intake, children }: CameraNoticeProps): ReactNode {
+export function CameraNotice({ reason, photoInput, children }: CameraNoticeProps): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useTabBarHeight() + RAISED_BUTTON_OVERHANG;
   return (
     <View style={[styles.notice, { paddingBottom }]}>
-      <CaptureHeader errorMessage={intake.errorMessage} />
+      <CaptureHeader errorMessage={photoInput.errorMessage} />
       <EmptyState
         {...APPEARANCES[reason]}
         title={t(`capture.${reason}.title`)}
@@ -39,8 +39,8 @@ export function CameraNotice({ reason, intake, children }: CameraNoticeProps): R
           variant="link"
           icon="photo-library"
           label={t('capture.library')}
-          isLoading={intake.activity !== null}
-          onPress={intake.importPhoto}
+          isLoading={photoInput.activity !== null}
+          onPress={photoInput.importPhoto}
         />
       </EmptyState>
     </View>

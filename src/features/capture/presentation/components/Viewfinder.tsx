@@ -16,7 +16,7 @@ import { FocusArea } from './FocusArea';
 import { ReceiptGuide } from './ReceiptGuide';
 import { RotatingTip } from './RotatingTip';
 import { ZoomSelector } from './ZoomSelector';
-import type { PhotoIntake } from '../hooks/usePhotoIntake';
+import type { PhotoInput } from '../hooks/usePhotoInput';
 import { useShutterBinding } from '../shutterStore';
 
 /** With this gap, the two buttons line up with the tabs on either side of the shutter. */
@@ -25,11 +25,11 @@ const SHUTTER_GAP = 88;
 interface ViewfinderProps {
   /** The camera runs only while this is true. */
   isActive: boolean;
-  intake: PhotoIntake;
+  photoInput: PhotoInput;
   onUnavailable: () => void;
 }
 
-export function Viewfinder({ isActive, intake, onUnavailable }: ViewfinderProps): ReactNode {
+export function Viewfinder({ isActive, photoInput, onUnavailable }: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
   const { Preview } = useAppServices().camera;
   const tabBarHeight = useTabBarHeight();
@@ -45,7 +45,7 @@ export function Viewfinder({ isActive, intake, onUnavailable }: ViewfinderProps)
   }
 
   function capturePhoto(): void {
-    if (cameraRef.current) intake.capturePhoto(cameraRef.current, zoomFactor);
+    if (cameraRef.current) photoInput.capturePhoto(cameraRef.current, zoomFactor);
   }
 
   function focusAtPoint(point: Point): void {
@@ -54,8 +54,8 @@ export function Viewfinder({ isActive, intake, onUnavailable }: ViewfinderProps)
   }
 
   useShutterBinding({
-    onPress: isReady && intake.activity === null ? capturePhoto : null,
-    isCapturing: intake.activity === 'capturing',
+    onPress: isReady && photoInput.activity === null ? capturePhoto : null,
+    isCapturing: photoInput.activity === 'capturing',
   });
 
   return (
@@ -70,17 +70,17 @@ export function Viewfinder({ isActive, intake, onUnavailable }: ViewfinderProps)
         />
       )}
       {isReady && <FocusArea onFocus={focusAtPoint} />}
-      <CaptureHeader errorMessage={intake.errorMessage} />
+      <CaptureHeader errorMessage={photoInput.errorMessage} />
       <View style={[styles.overlay, { paddingBottom: tabBarHeight + SPACING.md }]}>
         <ReceiptGuide />
         <ZoomSelector zoomFactor={zoomFactor} onChange={setZoomFactor} />
         <View style={styles.message}>
-          {intake.activity === null ? (
+          {photoInput.activity === null ? (
             <RotatingTip isPaused={!isActive} />
           ) : (
             <Chip
               icon={<ActivityIndicator color={FIXED_COLORS.accent} />}
-              label={t(`capture.${intake.activity}`)}
+              label={t(`capture.${photoInput.activity}`)}
             />
           )}
         </View>
@@ -89,8 +89,8 @@ export function Viewfinder({ isActive, intake, onUnavailable }: ViewfinderProps)
             variant="overlay"
             icon="photo-library"
             label={t('capture.library')}
-            disabled={intake.activity !== null}
-            onPress={intake.importPhoto}
+            disabled={photoInput.activity !== null}
+            onPress={photoInput.importPhoto}
           />
           <IconButton
             variant={isTorchOn ? 'active' : 'overlay'}

@@ -14,7 +14,7 @@ interface ZoomSelectorProps {
   onChange: (zoomFactor: number) => void;
 }
 
-/** Straddles the bottom edge of the guide above it. */
+/** Overlaps the bottom edge of the guide above it. */
 export function ZoomSelector({ zoomFactor, onChange }: ZoomSelectorProps): ReactNode {
   const { t } = useTranslation();
   return (

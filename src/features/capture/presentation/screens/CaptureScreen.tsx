@@ -10,14 +10,14 @@ import { ThemeProvider } from '@/infrastructure/theme/ThemeProvider';
 import { CameraNotice } from '../components/CameraNotice';
 import { Viewfinder } from '../components/Viewfinder';
 import { useCameraPermission } from '../hooks/useCameraPermission';
-import { usePhotoIntake } from '../hooks/usePhotoIntake';
+import { usePhotoInput } from '../hooks/usePhotoInput';
 
 function CaptureContent(): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useAppServices();
   const isActive = useIsScreenActive();
   const { permission, requestPermission } = useCameraPermission(isActive);
-  const intake = usePhotoIntake();
+  const photoInput = usePhotoInput();
   const [isUnavailable, setIsUnavailable] = useState(false);
 
   // Another app may have released the camera by the time the user returns.
@@ -26,14 +26,14 @@ function CaptureContent(): ReactNode {
   if (permission === undefined) return null;
   if (permission === 'undetermined') {
     return (
-      <CameraNotice reason="permissionRequest" intake={intake}>
+      <CameraNotice reason="permissionRequest" photoInput={photoInput}>
         <Button label={t('capture.permissionRequest.action')} onPress={requestPermission} />
       </CameraNotice>
     );
   }
   if (permission !== 'granted') {
     return (
-      <CameraNotice reason="permissionDenied" intake={intake}>
+      <CameraNotice reason="permissionDenied" photoInput={photoInput}>
         <Button label={t('capture.permissionDenied.openSettings')} onPress={openSystemSettings} />
         {permission === 'denied' && (
           <Button
@@ -47,13 +47,17 @@ function CaptureContent(): ReactNode {
   }
   if (isUnavailable) {
     return (
-      <CameraNotice reason="unavailable" intake={intake}>
+      <CameraNotice reason="unavailable" photoInput={photoInput}>
         <Button label={t('common.retry')} onPress={() => setIsUnavailable(false)} />
       </CameraNotice>
     );
   }
   return (
-    <Viewfinder isActive={isActive} intake={intake} onUnavailable={() => setIsUnavailable(true)} />
+    <Viewfinder
+      isActive={isActive}
+      photoInput={photoInput}
+      onUnavailable={() => setIsUnavailable(true)}
+    />
   );
 }
 

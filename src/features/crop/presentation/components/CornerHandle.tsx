@@ -46,7 +46,7 @@ export function CornerHandle({
   // The corner keeps its distance from the finger, so that it does not jump under the fingertip.
   const fingerOffset = useSharedValue<Point>({ x: 0, y: 0 });
 
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .withTestId(`corner-${name}`)
     .enabled(!disabled)
     .minDistance(0)
@@ -95,7 +95,7 @@ export function CornerHandle({
   }
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={panGesture}>
       <Animated.View
         accessible
         accessibilityRole="adjustable"

@@ -23,8 +23,8 @@ import {
 } from '../editorGeometry';
 
 const MAGNIFICATION = 2.5;
-const LENS_RADIUS = MAGNIFIER_SIZE / 2;
-const CROSSHAIR_PATH = `M${LENS_RADIUS - 11} ${LENS_RADIUS}h22M${LENS_RADIUS} ${LENS_RADIUS - 11}v22`;
+const MAGNIFIER_RADIUS = MAGNIFIER_SIZE / 2;
+const CROSSHAIR_PATH = `M${MAGNIFIER_RADIUS - 11} ${MAGNIFIER_RADIUS}h22M${MAGNIFIER_RADIUS} ${MAGNIFIER_RADIUS - 11}v22`;
 
 interface MagnifierProps {
   uri: string;
@@ -48,17 +48,17 @@ export function Magnifier({
   const height = frame.height * MAGNIFICATION;
   const corner = useDerivedValue(() => corners.get()[draggedIndex.get() ?? 0]);
   const magnifiedFrame = useDerivedValue(() => ({
-    x: LENS_RADIUS - corner.get().x * width,
-    y: LENS_RADIUS - corner.get().y * height,
+    x: MAGNIFIER_RADIUS - corner.get().x * width,
+    y: MAGNIFIER_RADIUS - corner.get().y * height,
     width,
     height,
   }));
 
-  const lensStyle = useAnimatedStyle(() => {
+  const magnifierStyle = useAnimatedStyle(() => {
     const { x, y } = getMagnifierCenter(toFramePoint(corner.get(), frame), editorWidth);
     return {
       opacity: draggedIndex.get() === null ? 0 : 1,
-      transform: [{ translateX: x - LENS_RADIUS }, { translateY: y - LENS_RADIUS }],
+      transform: [{ translateX: x - MAGNIFIER_RADIUS }, { translateY: y - MAGNIFIER_RADIUS }],
     };
   });
   const photoStyle = useAnimatedStyle(() => ({
@@ -69,7 +69,7 @@ export function Magnifier({
   }));
 
   return (
-    <Animated.View testID="magnifier" aria-hidden style={[styles.lens, lensStyle]}>
+    <Animated.View testID="magnifier" aria-hidden style={[styles.magnifier, magnifierStyle]}>
       <Animated.View style={[styles.photo, { width, height }, photoStyle]}>
         <RotatedPhoto uri={uri} quarterTurns={quarterTurns} frame={{ x: 0, y: 0, width, height }} />
       </Animated.View>
@@ -82,9 +82,9 @@ export function Magnifier({
         <AnimatedPath animatedProps={outlineProps} stroke={FIXED_COLORS.accent} strokeWidth={2} />
         <Path d={CROSSHAIR_PATH} stroke={FIXED_COLORS.highlight} strokeWidth={1.5} />
         <Circle
-          cx={LENS_RADIUS}
-          cy={LENS_RADIUS}
-          r={LENS_RADIUS}
+          cx={MAGNIFIER_RADIUS}
+          cy={MAGNIFIER_RADIUS}
+          r={MAGNIFIER_RADIUS}
           stroke={FIXED_COLORS.onImage}
           strokeWidth={6}
         />
@@ -94,11 +94,11 @@ export function Magnifier({
 }
 
 const styles = StyleSheet.create({
-  lens: {
+  magnifier: {
     position: 'absolute',
     width: MAGNIFIER_SIZE,
     height: MAGNIFIER_SIZE,
-    borderRadius: LENS_RADIUS,
+    borderRadius: MAGNIFIER_RADIUS,
     overflow: 'hidden',
     backgroundColor: FIXED_COLORS.imageCanvas,
     boxShadow: SHADOWS.raised,

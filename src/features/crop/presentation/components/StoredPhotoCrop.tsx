@@ -19,9 +19,9 @@ import { flattenImage } from '../../data/flattenImage';
 import { openStoredPhoto, type Photo } from '../../data/photo';
 import type { Corners } from '../../domain/geometry';
 import { DEFAULT_FOCAL_LENGTH_MM } from '../../domain/perspective';
-import type { RecropParams } from '../cropParams';
+import type { StoredPhotoParams } from '../cropParams';
 
-function RecropForm({ receipt, photo }: { receipt: Receipt; photo: Photo }): ReactNode {
+function StoredPhotoForm({ receipt, photo }: { receipt: Receipt; photo: Photo }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { workletRunner } = useAppServices();
@@ -52,7 +52,7 @@ function RecropForm({ receipt, photo }: { receipt: Receipt; photo: Photo }): Rea
 }
 
 /** Crops the original of a receipt again, starting from its stored corners. */
-export function StoredPhotoCrop({ receiptId }: RecropParams): ReactNode {
+export function StoredPhotoCrop({ receiptId }: StoredPhotoParams): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { imageFiles } = useAppServices();
@@ -68,7 +68,7 @@ export function StoredPhotoCrop({ receiptId }: RecropParams): ReactNode {
     },
   });
 
-  if (data) return <RecropForm receipt={data.receipt} photo={data.photo} />;
+  if (data) return <StoredPhotoForm receipt={data.receipt} photo={data.photo} />;
   return (
     <>
       <StackHeader title={t('crop.title')} />

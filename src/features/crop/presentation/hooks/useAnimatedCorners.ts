@@ -9,14 +9,14 @@ import {
 } from 'react-native-reanimated';
 
 import { type Corners, FALLBACK_CORNERS } from '../../domain/geometry';
-import { interpolateCorners } from '../editorGeometry';
+import { blendCorners } from '../editorGeometry';
 
 const SNAP_TIMING = { duration: 320, easing: Easing.out(Easing.cubic) };
 
 export interface AnimatedCorners {
   /** Follows the finger during a drag, and React's `corners` at all other times. */
   targetCorners: SharedValue<Corners>;
-  /** Equals `targetCorners` once the handles have travelled to the detected edge. */
+  /** Equals `targetCorners` once the animation to the detected corners has ended. */
   displayedCorners: DerivedValue<Corners>;
   draggedIndex: SharedValue<number | null>;
 }
@@ -36,7 +36,7 @@ export function useAnimatedCorners(corners: Corners, isDetecting: boolean): Anim
   }, [isDetecting, progress]);
 
   const displayedCorners = useDerivedValue(() =>
-    interpolateCorners(FALLBACK_CORNERS, targetCorners.get(), progress.get()),
+    blendCorners(FALLBACK_CORNERS, targetCorners.get(), progress.get()),
   );
   return { targetCorners, displayedCorners, draggedIndex };
 }

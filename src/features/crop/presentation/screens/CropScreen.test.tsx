@@ -41,8 +41,8 @@ describe('detection', () => {
   it.each([
     ['finds no receipt', async () => ({ corners: null, hint: null })],
     ['fails', () => Promise.reject(new Error('detection failed'))],
-  ])('asks to adjust handles that are 5%% inside the edges when it %s', async (_, analyze) => {
-    await renderCrop(analyze);
+  ])('asks to adjust handles that are 5%% inside the edges when it %s', async (_, analyzePhoto) => {
+    await renderCrop(analyzePhoto);
     expect(await screen.findByText('Adjust corners')).toBeOnTheScreen();
     expectCornerAt('Top-left', 5, 5);
     expectCornerAt('Bottom-right', 95, 95);

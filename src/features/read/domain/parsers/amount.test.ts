@@ -8,16 +8,16 @@ fc.configureGlobal({ seed: 1 });
 
 const amounts = fc.integer({ min: 1, max: MAX_AMOUNT_YEN });
 
-function writeKanjiGroup(value: number) {
+function formatKanjiGroup(value: number) {
   const units = ['千', '百', '拾', ''];
   return [...String(value).padStart(4, '0')]
     .map((digit, index) => (digit === '0' ? '' : '零壱弐参四伍六七八九'[+digit] + units[index]))
     .join('');
 }
 
-function writeKanji(amountYen: number) {
-  const highGroup = writeKanjiGroup(Math.floor(amountYen / 10_000));
-  return `金${highGroup && `${highGroup}萬`}${writeKanjiGroup(amountYen % 10_000)}円也`;
+function formatKanjiAmount(amountYen: number) {
+  const highGroup = formatKanjiGroup(Math.floor(amountYen / 10_000));
+  return `金${highGroup && `${highGroup}萬`}${formatKanjiGroup(amountYen % 10_000)}円也`;
 }
 
 test.each(cases.amount)('parses "$text" as $expected', ({ text, expected }) => {
@@ -28,11 +28,11 @@ test.each<[string, (amountYen: number) => string]>([
   ['with a yen sign and commas', (amountYen) => `¥${amountYen.toLocaleString('en-US')}-`],
   ['with periods', (amountYen) => amountYen.toLocaleString('de-DE')],
   ['in full width', (amountYen) => toFullWidth(`${amountYen.toLocaleString('en-US')}円`)],
-  ['in formal kanji', writeKanji],
-])('parses any amount written %s', (_form, writeAmount) => {
+  ['in formal kanji', formatKanjiAmount],
+])('parses any amount written %s', (_form, formatAmount) => {
   fc.assert(
     fc.property(amounts, (amountYen) => {
-      expect(parseAmountYen(writeAmount(amountYen)).value).toBe(amountYen);
+      expect(parseAmountYen(formatAmount(amountYen)).value).toBe(amountYen);
     }),
   );
 });

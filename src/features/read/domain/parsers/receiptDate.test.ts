@@ -25,10 +25,10 @@ test.each<[string, (date: dayjs.Dayjs) => string]>([
   ['with the era name', (date) => `令和${date.year() - 2018}年${date.format('M月D日')}`],
   ['with the era initial', (date) => `R${date.year() - 2018}.${date.format('M.D')}`],
   ['with a bare era year', (date) => `${date.year() - 2018}年${date.format('M月D日')}`],
-])('parses any date of the last five years written %s', (_form, writeDate) => {
+])('parses any date of the last five years written %s', (_form, formatDate) => {
   fc.assert(
     fc.property(generatePastDates(5 * 365), (date) => {
-      expect(parseReceiptDate(writeDate(date), today).value).toBe(date.format('YYYY-MM-DD'));
+      expect(parseReceiptDate(formatDate(date), today).value).toBe(date.format('YYYY-MM-DD'));
     }),
   );
 });

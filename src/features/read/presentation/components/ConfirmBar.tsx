@@ -20,7 +20,7 @@ interface ConfirmBarProps {
   sendFlow: SendFlow;
 }
 
-/** Holds the duplicate warning too, so that nobody reaches the button without seeing it. */
+/** Includes the duplicate warning, so that it is visible whenever the button is. */
 export function ConfirmBar({ receiptId, editor, sendFlow }: ConfirmBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function ConfirmBar({ receiptId, editor, sendFlow }: ConfirmBarProps): Re
 
   function handleConfirm(): void {
     editor.stopEditing();
-    void editor.submit(sendFlow.confirm, handleInvalid);
+    void editor.submitForm(sendFlow.confirmReceipt, handleInvalid);
   }
 
   return (

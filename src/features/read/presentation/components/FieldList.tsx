@@ -29,7 +29,7 @@ export function FieldList({ editor, header, footer }: FieldListProps): ReactNode
   const isTablet = useIsTablet();
   const hasLargeText = useHasLargeText();
   const { fontScale } = useWindowDimensions();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [height, setHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [rowOffsets, setRowOffsets] = useState<Partial<Record<FieldName, number>>>({});
@@ -38,14 +38,14 @@ export function FieldList({ editor, header, footer }: FieldListProps): ReactNode
   const minHeight = ROW_PADDING_HEIGHT + ROW_TEXT_HEIGHT * fontScale + keypadHeight;
 
   useEffect(() => {
-    if (selectedRowOffset) scrollView.current?.scrollTo({ y: selectedRowOffset - SPACING.sm });
+    if (selectedRowOffset) scrollViewRef.current?.scrollTo({ y: selectedRowOffset - SPACING.sm });
   }, [selectedRowOffset, height, contentHeight]);
 
   return (
     <>
       <View style={isTablet ? styles.tabletList : [styles.phoneList, { minHeight }]}>
         <ScrollView
-          ref={scrollView}
+          ref={scrollViewRef}
           testID="field-list"
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}

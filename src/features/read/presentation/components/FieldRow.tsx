@@ -47,7 +47,7 @@ export function FieldRow({ field, editor }: FieldRowProps): ReactNode {
     </AppText>
   );
 
-  /** A press that has nothing to select for, or selects nothing new, opens the input. */
+  /** Opens the input if the row is already selected, or if `canRead` is false. */
   function handlePress(): void {
     if (isSelected || !editor.canRead) editor.startEditing(field);
     else editor.selectField(field);

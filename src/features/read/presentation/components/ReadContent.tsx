@@ -32,7 +32,7 @@ export function ReadContent({ receipt }: { receipt: Receipt }): ReactNode {
       >
         <FieldList
           editor={editor}
-          header={<SendFailureNotice receipt={receipt} onRetry={sendFlow.retry} />}
+          header={<SendFailureNotice receipt={receipt} onRetry={sendFlow.retryReceipt} />}
           footer={<ConfirmBar receiptId={receipt.id} editor={editor} sendFlow={sendFlow} />}
         />
       </ReadLayout>

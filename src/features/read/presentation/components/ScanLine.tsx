@@ -12,7 +12,7 @@ import Animated, {
 import type { Frame } from '@/components/zoom/zoomGeometry';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 
-const SWEEP_DURATION_MS = 1200;
+const SCAN_DURATION_MS = 1200;
 
 export function ScanLine({ frame }: { frame: DerivedValue<Frame> }): ReactNode {
   const isMotionReduced = useReducedMotion();
@@ -23,7 +23,7 @@ export function ScanLine({ frame }: { frame: DerivedValue<Frame> }): ReactNode {
   });
 
   useEffect(() => {
-    progress.set(withRepeat(withTiming(1, { duration: SWEEP_DURATION_MS }), -1, true));
+    progress.set(withRepeat(withTiming(1, { duration: SCAN_DURATION_MS }), -1, true));
   }, [progress]);
 
   return (

@@ -10,7 +10,7 @@ import type { AutoRead } from '../../domain/autoRead';
 
 interface AutoReader {
   isReading: boolean;
-  readAgain: () => void;
+  repeatRead: () => void;
 }
 
 /**
@@ -28,7 +28,7 @@ export function useAutoRead(
     queryKey: ['autoRead', receipt.id, imageUri],
     queryFn: imageUri ? ({ signal }) => readReceipt(sync, imageUri, signal) : skipToken,
     enabled: isOnline && receipt.status === 'draft' && !receipt.hasAutoRead,
-    // An equal result of `readAgain` must be applied again.
+    // An equal result of `repeatRead` must be applied again.
     structuralSharing: false,
   });
 
@@ -37,5 +37,5 @@ export function useAutoRead(
     if (isFetched && !isFetching) handleSettled(data && !isError ? data : null);
   }, [data, isError, isFetched, isFetching]);
 
-  return { isReading: isFetching, readAgain: () => void refetch() };
+  return { isReading: isFetching, repeatRead: () => void refetch() };
 }

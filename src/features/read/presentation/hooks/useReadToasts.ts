@@ -10,14 +10,15 @@ interface ReadToasts {
 }
 
 /** At the bottom, a toast would cover a row or lie behind the keyboard. */
-const position = 'top';
+const TOAST_POSITION = 'top';
 
 export function useReadToasts(): ReadToasts {
   const { t } = useTranslation();
   return {
-    showInfo: (key) => showToast({ variant: 'info', message: t(key), position }),
+    showInfo: (key) => showToast({ variant: 'info', message: t(key), position: TOAST_POSITION }),
     showError: (error) =>
-      showToast({ variant: 'error', message: getErrorMessage(error, t), position }),
-    showReadFailure: () => showToast({ variant: 'error', message: t('read.failed'), position }),
+      showToast({ variant: 'error', message: getErrorMessage(error, t), position: TOAST_POSITION }),
+    showReadFailure: () =>
+      showToast({ variant: 'error', message: t('read.failed'), position: TOAST_POSITION }),
   };
 }

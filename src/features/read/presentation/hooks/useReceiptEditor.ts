@@ -43,7 +43,7 @@ export function useReceiptEditor(receipt: Receipt, imageUri: string | null): Rec
     AccessibilityInfo.announceForAccessibility(fieldRead.parsedValue);
   }
 
-  /** Selects the first row that needs the user, so that the next tap on the image corrects it. */
+  /** Selects the first empty or low-confidence row, so that the next tap on the image fills it. */
   function handleAutoRead(autoRead: AutoRead | null): void {
     const edits = autoRead ? applyAutoRead(autoRead, selection.editingField) : [];
     const rows = FIELD_NAMES.map(
@@ -68,7 +68,7 @@ export function useReceiptEditor(receipt: Receipt, imageUri: string | null): Rec
     canRead: isOnline && imageUri !== null,
     isAutoReading: autoReader.isReading,
     pendingRegions: regionReader.pendingRegions,
-    readEmptyFields: autoReader.readAgain,
+    readEmptyFields: autoReader.repeatRead,
 
     startEditing: (field) => {
       regionReader.cancelRead(field);

@@ -36,7 +36,7 @@ export interface ReceiptForm {
   /** Fills the empty rows except `editingField`, and returns the edits that it made. */
   applyAutoRead: (autoRead: AutoRead, editingField: FieldName | null) => FieldEdit[];
   validateField: (field: FieldName) => void;
-  submit: (
+  submitForm: (
     onValid: (values: ReceiptValues) => void,
     onInvalid: (firstInvalidField: FieldName, error: ValidationError) => void,
   ) => Promise<void>;
@@ -96,7 +96,7 @@ export function useReceiptForm(receipt: Receipt): ReceiptForm {
 
     validateField: (field) => void trigger(field),
 
-    submit: (onValid, onInvalid) =>
+    submitForm: (onValid, onInvalid) =>
       handleSubmit(onValid, (fieldErrors) => {
         const [field] = FIELD_NAMES.filter((name) => fieldErrors[name]);
         onInvalid(field, fieldErrors[field]?.message as ValidationError);

@@ -13,8 +13,8 @@ type SendPhase = 'editing' | 'saving' | 'queued';
 
 export interface SendFlow {
   phase: SendPhase;
-  confirm: (values: ReceiptValues) => void;
-  retry: () => void;
+  confirmReceipt: (values: ReceiptValues) => void;
+  retryReceipt: () => void;
 }
 
 /** Queues the receipt, and leaves Read once the receipt is no longer editable. */
@@ -60,7 +60,8 @@ export function useSendFlow(receipt: Receipt): SendFlow {
 
   return {
     phase,
-    confirm: (values) => void enqueueReceipt(() => commands.confirmReceipt(receiptId, values)),
-    retry: () => void enqueueReceipt(() => commands.retryReceipt(receiptId)),
+    confirmReceipt: (values) =>
+      void enqueueReceipt(() => commands.confirmReceipt(receiptId, values)),
+    retryReceipt: () => void enqueueReceipt(() => commands.retryReceipt(receiptId)),
   };
 }

@@ -10,7 +10,7 @@ import {
   buildReading,
   buildReceiptReading,
   deferReplies,
-  replyWith,
+  stubReply,
 } from '../../testing/readApiFakes';
 import {
   advanceTime,
@@ -35,7 +35,7 @@ test('says in each empty row that it is being read', async () => {
 });
 
 test('fills the rows with their values and confidence', async () => {
-  replyWith(ROUTE, buildReceiptReading());
+  stubReply(ROUTE, buildReceiptReading());
   await renderRead(UNREAD_DRAFT);
 
   expect(getRowSelector('amount')).toHaveAccessibleName('Amount, ¥1,280, Confidence 99%');
@@ -46,7 +46,7 @@ test('fills the rows with their values and confidence', async () => {
 });
 
 test('saves the read values to the draft', async () => {
-  replyWith(ROUTE, buildReceiptReading());
+  stubReply(ROUTE, buildReceiptReading());
   const { loadReceipt } = await renderRead(UNREAD_DRAFT);
 
   expect(await loadReceipt()).toMatchObject(RECEIPT_VALUES);
@@ -59,15 +59,15 @@ test('does not read a draft a second time', async () => {
 });
 
 test('highlights a row under 0.6 confidence', async () => {
-  replyWith(ROUTE, buildReceiptReading({ payee: buildReading('あおば文貝店', 0.54) }));
+  stubReply(ROUTE, buildReceiptReading({ payee: buildReading('あおば文貝店', 0.54) }));
   await renderRead(UNREAD_DRAFT);
 
   expect(getRow('payee')).toHaveTextContent(/Please check.*54%/);
   expect(getRow('payee')).toHaveStyle({ backgroundColor: THEMES.light.variants.warning.fill });
 });
 
-test('selects the first row that needs the user', async () => {
-  replyWith(ROUTE, buildReceiptReading({ date: null, payee: null }));
+test('selects the first row without a value', async () => {
+  stubReply(ROUTE, buildReceiptReading({ date: null, payee: null }));
   await renderRead(UNREAD_DRAFT);
 
   expect(getRowSelector('date')).toBeChecked();
@@ -78,7 +78,7 @@ test('prefers the payee that was confirmed for the registration number', async (
   const account = createTestAccount();
   const { id } = await account.addReceipt({ registrationNumber });
   await account.commands.confirmReceipt(id, { ...RECEIPT_VALUES, payee: '青葉文具 本店' });
-  replyWith(ROUTE, buildReceiptReading({ registrationNumber, payee: buildReading('青菜', 0.3) }));
+  stubReply(ROUTE, buildReceiptReading({ registrationNumber, payee: buildReading('青菜', 0.3) }));
   await renderRead(UNREAD_DRAFT, { account });
 
   expect(getRow('payee')).toHaveTextContent(/^Payee青葉文具 本店.*As before/);
@@ -88,23 +88,23 @@ test.each([
   ['a valid', '500', /¥500/],
   ['an invalid', '5.5', /5\.5/],
 ])('a late result keeps %s typed amount', async (_validity, text, expectedText) => {
-  const reply = deferReplies(ROUTE);
+  const sendReply = deferReplies(ROUTE);
   await renderRead(UNREAD_DRAFT);
   await typeText('amount', text);
   await pressButton('Done');
 
-  await reply(buildReceiptReading());
+  await sendReply(buildReceiptReading());
 
   expect(getRow('amount')).toHaveTextContent(expectedText);
   expect(getRow('payee')).toHaveTextContent(/あおば文具店/);
 });
 
 test('a late result skips the row whose input is open', async () => {
-  const reply = deferReplies(ROUTE);
+  const sendReply = deferReplies(ROUTE);
   const { loadReceipt } = await renderRead(UNREAD_DRAFT);
   await pressButton('Type Payee');
 
-  await reply(buildReceiptReading());
+  await sendReply(buildReceiptReading());
 
   expect(await loadReceipt()).toMatchObject({ amountYen: 1280, payee: null });
 });
@@ -135,7 +135,7 @@ test('times out after 10 seconds', async () => {
 });
 
 test('reads a cleared row again from the menu', async () => {
-  replyWith(ROUTE, buildReceiptReading());
+  stubReply(ROUTE, buildReceiptReading());
   await renderRead(UNREAD_DRAFT);
   await typeText('amount', '');
 
@@ -146,7 +146,7 @@ test('reads a cleared row again from the menu', async () => {
 });
 
 test('restores the confidence of an unchanged value after a re-crop', async () => {
-  replyWith(ROUTE, buildReceiptReading());
+  stubReply(ROUTE, buildReceiptReading());
   const { account, receipt } = await renderRead();
 
   await act(() => account.commands.replaceCrop(receipt.id, buildDraftInput()));
@@ -166,7 +166,7 @@ describe('offline', () => {
   });
 
   test('reads when the connection returns', async () => {
-    replyWith(ROUTE, buildReceiptReading());
+    stubReply(ROUTE, buildReceiptReading());
     await renderRead(UNREAD_DRAFT);
 
     act(() => setOnline(true));

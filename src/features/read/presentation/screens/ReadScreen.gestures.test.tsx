@@ -13,11 +13,11 @@ import {
   renderReadWithImage,
   renderWithAmountSelected,
 } from '../../testing/imageGestures';
-import { buildReading, getRequestBodies, replyWith } from '../../testing/readApiFakes';
+import { buildReading, getRequestBodies, stubReply } from '../../testing/readApiFakes';
 import { pressButton, pressRow } from '../../testing/renderRead';
 
 beforeAll(loadSkia);
-beforeEach(() => replyWith('POST /read', buildReading('1280')));
+beforeEach(() => stubReply('POST /read', buildReading('1280')));
 
 function getDisplayedFrame() {
   const { transform } = getAnimatedStyle(screen.getByRole('img', { name: 'Receipt image' }));

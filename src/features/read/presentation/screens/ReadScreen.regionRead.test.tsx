@@ -15,14 +15,14 @@ import {
   buildReceiptReading,
   deferReplies,
   getRequestBodies,
-  replyWith,
+  stubReply,
 } from '../../testing/readApiFakes';
 import { advanceTime, getRow, pressRow, typeText, UNREAD_DRAFT } from '../../testing/renderRead';
 
 const ROUTE = 'POST /read';
 
 beforeAll(loadSkia);
-beforeEach(() => replyWith(ROUTE, buildReading('1280')));
+beforeEach(() => stubReply(ROUTE, buildReading('1280')));
 
 describe('automatic read', () => {
   test('runs a scan line', async () => {
@@ -33,7 +33,7 @@ describe('automatic read', () => {
   });
 
   test('marks each region with its label', async () => {
-    replyWith('POST /read/fields', buildReceiptReading({ date: null }));
+    stubReply('POST /read/fields', buildReceiptReading({ date: null }));
     await renderReadWithImage(UNREAD_DRAFT);
 
     const labels = screen.getAllByTestId('region-label', { includeHiddenElements: true });
@@ -70,7 +70,7 @@ describe('a tap', () => {
     ]);
   });
 
-  test('frees the band afterwards', async () => {
+  test("releases the band's file and native images", async () => {
     const { account } = await renderWithAmountSelected();
     await tapImage();
 
@@ -133,22 +133,22 @@ describe('a pending read', () => {
   });
 
   test('never replaces what the user has typed since', async () => {
-    const reply = deferReplies(ROUTE);
+    const sendReply = deferReplies(ROUTE);
     const { loadReceipt } = await renderWithAmountSelected();
     await tapImage();
     await typeText('amount', '500');
-    await reply(buildReading('1280'));
+    await sendReply(buildReading('1280'));
 
     expect(await loadReceipt()).toMatchObject({ amountYen: 500 });
   });
 
   test('never replaces the result of a later tap', async () => {
-    const reply = deferReplies(ROUTE);
+    const sendReply = deferReplies(ROUTE);
     await renderWithAmountSelected();
     await tapImage();
     await tapImage();
-    await reply(buildReading('2000'), 1);
-    await reply(buildReading('1280'), 0);
+    await sendReply(buildReading('2000'), 1);
+    await sendReply(buildReading('1280'), 0);
 
     expect(getRow('amount')).toHaveTextContent(/¥2,000/);
   });

@@ -62,7 +62,7 @@ describe('the shutter', () => {
     expect(camera.takePhoto).toHaveBeenCalledTimes(1);
   });
 
-  it("deletes the camera's file after intake", async () => {
+  it("deletes the camera's file after normalising it", async () => {
     const { account, camera } = await renderLiveCapture();
     const cameraUri = writeTestFile(drawReceiptPhoto());
     camera.takePhoto.mockResolvedValue({ uri: cameraUri });

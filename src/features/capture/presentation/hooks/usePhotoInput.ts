@@ -16,15 +16,15 @@ import {
 } from '../../data/photoSources';
 import { getPhotoFocalLengthMm } from '../../domain/focalLength';
 
-type IntakeActivity = 'capturing' | 'importing';
+type PhotoActivity = 'capturing' | 'importing';
 
-interface IntakeRequest {
-  activity: IntakeActivity;
+interface PhotoRequest {
+  activity: PhotoActivity;
   getSourcePhoto: () => Promise<SourcePhoto | null>;
 }
 
-export interface PhotoIntake {
-  activity: IntakeActivity | null;
+export interface PhotoInput {
+  activity: PhotoActivity | null;
   /** Describes the last failure until the next attempt, or until the screen loses focus. */
   errorMessage: string | null;
   capturePhoto: (camera: CameraHandle, zoomFactor: number) => void;
@@ -32,13 +32,13 @@ export interface PhotoIntake {
 }
 
 /** Gets a photo from the camera or the library, normalises it and opens Crop. */
-export function usePhotoIntake(): PhotoIntake {
+export function usePhotoInput(): PhotoInput {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { imageFiles } = useAppServices();
 
   const { mutate, reset, isPending, isError, error, variables } = useExclusiveMutation({
-    async mutationFn({ getSourcePhoto }: IntakeRequest) {
+    async mutationFn({ getSourcePhoto }: PhotoRequest) {
       if (imageFiles.isStorageLow()) {
         throw new AppError('storage_full', 'free disk space is too low for a new photo');
       }
