@@ -8,7 +8,7 @@ const IMPURE_IMPORTS = {
   regex:
     '^(react|expo|@expo|@react-|@shopify|@tanstack|axios|zustand|socket\\.io|node:)' +
     '|/(data|presentation|infrastructure|components|navigation)/',
-  message: 'domain/ must not import React, Expo or I/O.',
+  message: 'common/ and domain/ must not import React, Expo or I/O.',
 };
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -57,7 +57,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/features/*/domain/**'],
+    files: ['src/common/**', 'src/features/*/domain/**'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, TEST_IMPORTS, IMPURE_IMPORTS] }],

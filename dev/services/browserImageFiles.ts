@@ -1,5 +1,5 @@
 /// <reference lib="dom.asynciterable" />
-import { AppError } from '@/features/sync/domain/appError';
+import { AppError } from '@/common/appError';
 import type { ImageFiles, ImageSource } from '@/infrastructure/device/imageFiles';
 
 const DIRECTORY_NAME = 'receipt-images';

@@ -44,7 +44,7 @@ test('detail of a sent receipt', async ({ page, context, t }) => {
     await page.keyboard.press('Escape');
     const fullScreenButton = page.getByRole('button', { name: t('detail.image.zoom') });
     await expect(page.getByRole('dialog')).toBeHidden();
-    await fullScreenButton.or(page.getByRole('button', { name: t('read.image.zoomIn') })).click();
+    await fullScreenButton.or(page.getByRole('button', { name: t('common.image.zoomIn') })).click();
   });
   await pressButton(page, t('common.close'));
 

@@ -44,13 +44,13 @@ export async function typeField(page: Page, t: Translate, field: FieldName, text
 /** Converts 0–1 image coordinates to page coordinates, once the image has stopped moving. */
 export async function locateImagePoint(page: Page, t: Translate, point: Point) {
   await page.waitForTimeout(ZOOM_DURATION_MS);
-  const box = (await page.getByRole('img', { name: t('read.image.label') }).boundingBox())!;
+  const box = (await page.getByRole('img', { name: t('common.image.label') }).boundingBox())!;
   return { x: box.x + point.x * box.width, y: box.y + point.y * box.height };
 }
 
 export async function showWholeImage(page: Page, t: Translate) {
   await page.waitForTimeout(ZOOM_DURATION_MS);
-  const fitButton = page.getByRole('button', { name: t('read.image.zoomOut'), exact: true });
+  const fitButton = page.getByRole('button', { name: t('common.image.zoomOut'), exact: true });
   if (await fitButton.isVisible()) await fitButton.click();
 }
 

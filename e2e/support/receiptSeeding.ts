@@ -6,6 +6,7 @@ import sharp from 'sharp';
 
 import { FULL_FRAME_CORNERS } from '@/features/crop/domain/geometry';
 import type { ReceiptValues } from '@/features/receipts/domain/receipt';
+import { formatYen } from '@/features/receipts/presentation/formatters';
 import type { ReceiptMutation } from '@/infrastructure/api/generated';
 
 import { API_URL, INTEGRATION_TOKEN } from './environment';
@@ -15,8 +16,8 @@ function createId() {
 }
 
 function drawReceipt({ payee, receiptDate, amountYen }: ReceiptValues) {
-  const amount = `¥${amountYen.toLocaleString('en-US')}`;
-  const tax = `¥${Math.floor(amountYen / 11).toLocaleString('en-US')}`;
+  const amount = formatYen(amountYen);
+  const tax = formatYen(Math.floor(amountYen / 11));
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="960" height="1320" viewBox="0 0 480 660"
       font-family="Noto Sans CJK JP, sans-serif" font-size="24" fill="#26262a">

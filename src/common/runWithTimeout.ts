@@ -1,4 +1,4 @@
-import { AppError } from '@/features/sync/domain/appError';
+import { AppError } from './appError';
 
 /**
  * Rejects with the code `timeout` after `timeoutMs`. The signal of `task` aborts then, and when

@@ -18,7 +18,7 @@ export function ZoomableImageModal({ uri, onClose }: ImageViewerProps): ReactNod
     <Modal onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
       <GestureHandlerRootView style={[styles.canvas, { paddingBottom: insets.bottom }]}>
         <ImageViewerHeader onClose={onClose} />
-        <ZoomableImage uri={uri} label={t('detail.image.label')} />
+        <ZoomableImage uri={uri} label={t('common.image.label')} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -11,3 +11,8 @@ export const RAISED_BUTTON_OVERHANG = 44;
 export function useTabBarHeight(): number {
   return TAB_ROW_HEIGHT + Math.max(useSafeAreaInsets().bottom, SPACING.sm);
 }
+
+/** The bottom padding that also keeps content clear of the raised button. */
+export function useTabBarInset(): number {
+  return useTabBarHeight() + RAISED_BUTTON_OVERHANG;
+}

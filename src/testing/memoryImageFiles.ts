@@ -1,4 +1,4 @@
-import { AppError } from '@/features/sync/domain/appError';
+import { AppError } from '@/common/appError';
 import type { ImageFiles, ImageSource } from '@/infrastructure/device/imageFiles';
 
 const DIRECTORY_URI = 'file:///receipt-images/';

@@ -12,7 +12,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: {
     executionEnvironment: 'bare',
-    expoConfig: { scheme: 'reshipa', version: '1.0.0', extra: { apiUrl: 'https://api.test' } },
+    expoConfig: { scheme: 'reshipa', version: '1.0.0' },
   },
 }));
 jest.mock('expo-crypto', () => jest.requireActual('./expoCryptoMock'));

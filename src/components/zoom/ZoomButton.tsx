@@ -43,7 +43,7 @@ export function ZoomButton({ imageZoom, target = TOP_CENTER, style }: ZoomButton
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.label}
         >
-          {t(isZoomed ? 'read.image.zoomOut' : 'read.image.zoomIn')}
+          {t(isZoomed ? 'common.image.zoomOut' : 'common.image.zoomIn')}
         </AppText>
       </View>
     </Touchable>

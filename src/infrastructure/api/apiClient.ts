@@ -1,10 +1,10 @@
-import { AppError, getErrorCode } from '@/features/sync/domain/appError';
+import { getErrorCode } from '@/common/appError';
 import { API_URL } from '@/infrastructure/config/environment';
 
 import { convertRequestError } from './apiError';
 import { createClient } from './generated/client';
 import type { Client } from './generated/client';
-import { isOnline } from './network';
+import { assertOnline } from './network';
 
 export type ApiClient = Client;
 
@@ -27,9 +27,7 @@ export function createApiClient({ token, onUnauthorized }: ApiClientOptions = {}
     throwOnError: true,
   });
   client.instance.interceptors.request.use((request) => {
-    if (!isOnline()) {
-      throw new AppError('offline', 'the device is offline');
-    }
+    assertOnline();
     return request;
   });
   client.instance.interceptors.response.use(undefined, (requestError: unknown) => {

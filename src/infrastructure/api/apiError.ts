@@ -1,8 +1,8 @@
 import { AxiosError, isAxiosError } from 'axios';
 import type { AxiosResponse } from 'axios';
 
-import { AppError } from '@/features/sync/domain/appError';
-import type { ErrorCode } from '@/features/sync/domain/appError';
+import { AppError } from '@/common/appError';
+import type { ErrorCode } from '@/common/appError';
 
 const CODES_BY_SERVER_CODE: Partial<Record<string, ErrorCode>> = {
   revision_conflict: 'revision_conflict',

@@ -1,8 +1,7 @@
 import type { SQLiteBindParams } from 'expo-sqlite';
 
-import { AppError } from '@/features/sync/domain/appError';
-
-import { Mutex } from './Mutex';
+import { AppError } from '@/common/appError';
+import { Mutex } from '@/common/Mutex';
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
 export interface SqlConnection {

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { AppError } from '@/features/sync/domain/appError';
+import { AppError } from '@/common/appError';
 
 /** JPEG bytes, or the URI of a temporary JPEG, which is copied and left in place. */
 export type ImageSource = Uint8Array | string;

@@ -2,7 +2,7 @@
 import './testing/setupNativeFiles';
 import './testing/setupNativeModules';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { Paths } from 'expo-file-system';
 import { AppRegistry } from 'react-native';
@@ -10,6 +10,7 @@ import { AppRegistry } from 'react-native';
 import { buildReceiptReading, stubReply } from '@/features/read/testing/readApiFakes';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { createErrorResponse } from '@/testing/api/FakeReceiptServer';
+import { pressButton } from '@/testing/buttons';
 import { getImageSize } from '@/testing/images/testImages';
 import { setOnline } from '@/testing/network';
 import { MEMBER_ACCOUNT } from '@/testing/testAccount';
@@ -48,10 +49,6 @@ beforeEach(() => {
   );
   stubReply('POST /read/fields', buildReceiptReading());
 });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function launchAndLinkAccount() {
   render(<RootComponent />);

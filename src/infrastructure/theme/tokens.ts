@@ -13,3 +13,5 @@ export const MIN_TABLET_WIDTH = 768;
 
 /** Largest text scale in bars of fixed height. All other text follows the system setting. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+/** At this scale ¥9,999,999 still fits on one line of a 320 pt phone. */
+export const MAX_AMOUNT_FONT_SCALE = 1.5;

@@ -4,7 +4,7 @@ import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 import { createErrorResponse, FakeReceiptServer } from './FakeReceiptServer';
 import type { FakeResponse } from './FakeReceiptServer';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** Method and path template, as in `PUT /receipts/{id}`. */
   route: string;
   id: string;

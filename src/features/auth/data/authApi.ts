@@ -2,13 +2,12 @@ import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync } from 'expo-c
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-import { AppError } from '@/features/sync/domain/appError';
 import { createApiClient } from '@/infrastructure/api/apiClient';
 import { createSession, deleteSession } from '@/infrastructure/api/generated';
 import type { StartAuthorizationData } from '@/infrastructure/api/generated';
-import { isOnline } from '@/infrastructure/api/network';
+import { assertOnline } from '@/infrastructure/api/network';
 import { API_URL } from '@/infrastructure/config/environment';
-import { createId } from '@/infrastructure/database/createId';
+import { createId } from '@/infrastructure/device/createId';
 
 import type { Session } from '../domain/session';
 
@@ -49,9 +48,7 @@ async function requestCode(redirectUri: string, codeChallenge: string): Promise<
 
 /** Resolves to `null` if the user cancels. */
 export async function requestSession(redirectUri: string): Promise<Session | null> {
-  if (!isOnline()) {
-    throw new AppError('offline', 'the device is offline');
-  }
+  assertOnline();
   const codeVerifier = createId(CODE_VERIFIER_LENGTH);
   const code = await requestCode(redirectUri, await createCodeChallenge(codeVerifier));
   if (code === null) {

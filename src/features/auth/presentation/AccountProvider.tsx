@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { deleteOrphanedImages } from '@/features/receipts/data/imageStorage';
 import { createReceiptCommands } from '@/features/receipts/data/receiptCommands';
-import { updateReceiptQueries } from '@/features/receipts/presentation/hooks/receiptQueryCache';
+import { updateReceiptQueries } from '@/features/receipts/presentation/receiptQueryCache';
 import { startLiveUpdates } from '@/features/sync/data/liveUpdates';
 import { createSyncContext } from '@/features/sync/data/syncContext';
 import { startUploadQueue } from '@/features/sync/data/uploadQueue';

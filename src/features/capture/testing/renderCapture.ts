@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { createFakeCamera } from '@/testing/fakeCamera';
@@ -14,10 +14,6 @@ export async function renderLiveCapture() {
   const result = await renderCapture();
   await screen.findByRole('button', { name: 'Shutter', disabled: false });
   return result;
-}
-
-export async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function setAppState(status: AppStateStatus) {

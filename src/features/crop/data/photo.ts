@@ -1,11 +1,7 @@
-import {
-  ImageManipulator,
-  type ImageManipulatorContext,
-  type ImageRef,
-  SaveFormat,
-} from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
+import { type ImageTransform, renderImage } from '@/infrastructure/device/imageManipulation';
 
 import { getPreviewSize, limitPixelCount } from './imageSizes';
 import type { Size } from '../domain/geometry';
@@ -20,21 +16,6 @@ export interface Photo {
 
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.92 };
 
-type Transform = (context: ImageManipulatorContext) => ImageManipulatorContext;
-
-/** The caller must release the result. */
-export async function renderImage(
-  source: string | ImageRef,
-  transform?: Transform,
-): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(source);
-  try {
-    return await (transform?.(context) ?? context).renderAsync();
-  } finally {
-    context.release();
-  }
-}
-
 /**
  * Accepts any image that the platform decodes, such as HEIC, and writes temporary files. The
  * sides of a portrait photo are trimmed to `visibleAspectRatio`, which is width divided by height.
@@ -46,7 +27,7 @@ export async function normalizePhoto(
   let image = await renderImage(sourceUri);
 
   // Each step replaces `image`, so that a 48 MP bitmap is released as early as possible.
-  async function applyTransform(transform: Transform): Promise<void> {
+  async function applyTransform(transform: ImageTransform): Promise<void> {
     const transformedImage = await renderImage(image, transform);
     image.release();
     image = transformedImage;

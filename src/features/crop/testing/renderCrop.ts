@@ -54,10 +54,6 @@ export async function dragCorner(name: string, offset: Point) {
   });
 }
 
-export function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
-
 export function expectCornerAt(label: string, xPercent: number, yPercent: number) {
   expect(screen.getByRole('adjustable', { name: `${label} corner` })).toHaveAccessibilityValue({
     text: `${xPercent}% from the left, ${yPercent}% from the top`,

@@ -1,6 +1,5 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-
 import type { Region } from '@/features/receipts/domain/receipt';
+import { renderImage, saveTransformedJpeg } from '@/infrastructure/device/imageManipulation';
 
 import { type Band, getBand } from '../domain/regions';
 
@@ -11,26 +10,23 @@ export async function cropBand(
   imageUri: string,
   region: Region,
 ): Promise<{ band: Band; uri: string }> {
-  const context = ImageManipulator.manipulate(imageUri);
+  const image = await renderImage(imageUri);
   try {
-    const image = await context.renderAsync();
     const { width, height } = image;
-    image.release();
-
     const band = getBand(region, { width, height });
-    const bandImage = await context
-      .crop({
-        originX: 0,
-        originY: Math.round(band.y * height),
-        width,
-        height: Math.round(band.h * height),
-      })
-      .renderAsync();
-    const { uri } = await bandImage
-      .saveAsync({ format: SaveFormat.JPEG, compress: BAND_JPEG_QUALITY })
-      .finally(() => bandImage.release());
+    const rectangle = {
+      originX: 0,
+      originY: Math.round(band.y * height),
+      width,
+      height: Math.round(band.h * height),
+    };
+    const uri = await saveTransformedJpeg(
+      image,
+      (context) => context.crop(rectangle),
+      BAND_JPEG_QUALITY,
+    );
     return { band, uri };
   } finally {
-    context.release();
+    image.release();
   }
 }

@@ -16,7 +16,7 @@ const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
 
 export type PageCursor = Pick<ReceiptSummary, 'createdAt' | 'id'>;
 export type DuplicateCriteria = { id: string } & Pick<DraftValues, 'amountYen' | 'receiptDate'>;
-export type QueueEntry = Pick<Receipt, 'id' | 'nextAttemptAtMs'>;
+type QueueEntry = Pick<Receipt, 'id' | 'nextAttemptAtMs'>;
 
 /** Every read of one account's receipts. */
 export class ReceiptQueries {

@@ -1,6 +1,6 @@
+import { AppError, getErrorCode } from '@/common/appError';
 import { refreshReceipts } from '@/features/sync/data/refreshReceipts';
 import type { SyncContext } from '@/features/sync/data/syncContext';
-import { AppError, getErrorCode } from '@/features/sync/domain/appError';
 
 import { deleteRemoteReceipt } from './receiptApi';
 import type { ReceiptStore } from './ReceiptStore';

@@ -1,5 +1,5 @@
-import { createId } from '@/infrastructure/database/createId';
 import type { Database } from '@/infrastructure/database/Database';
+import { createId } from '@/infrastructure/device/createId';
 import type { ImageFiles, ImageSource } from '@/infrastructure/device/imageFiles';
 
 import type { ImageFileNames, ImageKind } from '../domain/receipt';

@@ -15,7 +15,7 @@ import type {
   ReceiptRecord,
 } from '@/infrastructure/api/generated';
 import { MULTIPART_OPTIONS } from '@/infrastructure/api/multipart';
-import { createId } from '@/infrastructure/database/createId';
+import { createId } from '@/infrastructure/device/createId';
 
 import type { Receipt, RemoteReceipt } from '../domain/receipt';
 

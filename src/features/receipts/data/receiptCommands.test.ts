@@ -49,7 +49,7 @@ describe('createDraft', () => {
 });
 
 describe('replaceCrop', () => {
-  const recropInput = { ...buildDraftInput('new-'), original: undefined };
+  const recropInput = buildDraftInput('new-');
 
   test('replaces every image but the original', async () => {
     const { id } = await account.addReceipt();

@@ -1,13 +1,13 @@
+import { AppError } from '@/common/appError';
 import type { Corners } from '@/features/crop/domain/geometry';
 import type { SyncContext } from '@/features/sync/data/syncContext';
-import { AppError } from '@/features/sync/domain/appError';
 import {
   copyAsNewReceipt,
   resolveRevisionConflict,
 } from '@/features/sync/domain/conflictResolution';
 import type { ConflictChoice } from '@/features/sync/domain/conflictResolution';
 import { revertToRemote } from '@/features/sync/domain/mergeRemote';
-import { createId } from '@/infrastructure/database/createId';
+import { createId } from '@/infrastructure/device/createId';
 import type { ImageSource } from '@/infrastructure/device/imageFiles';
 
 import { deleteLocalCopy, deleteReceipt } from './deleteReceipt';
@@ -25,16 +25,15 @@ import {
 import type { AutoReadResult, FieldEdit } from '../domain/receiptEdits';
 import { UNSENT_STATUSES } from '../domain/receiptStatus';
 
-export interface CropInput {
+interface CropInput {
   corners: Corners;
-  /** A re-crop omits it unless the photo itself has changed. */
-  original?: ImageSource;
   reading: ImageSource;
   upload: ImageSource;
   thumbnail: ImageSource;
 }
 
-export interface DraftInput extends Required<CropInput> {
+export interface DraftInput extends CropInput {
+  original: ImageSource;
   focalLengthMm: number | null;
 }
 
@@ -94,12 +93,10 @@ export function createReceiptCommands(context: SyncContext): ReceiptCommands {
         return draft.id;
       }),
 
-    replaceCrop: (id, { corners, original, reading, upload, thumbnail }) => {
-      const sources = { reading, upload, thumbnail, ...(original && { original }) };
-      return saveImages(imageFiles, sources, (images) =>
+    replaceCrop: (id, { corners, reading, upload, thumbnail }) =>
+      saveImages(imageFiles, { reading, upload, thumbnail }, (images) =>
         updateReceipt(id, (receipt) => applyCrop(receipt, corners, images)),
-      );
-    },
+      ),
 
     saveField: (id, edit) => updateReceipt(id, (receipt) => applyFieldEdit(receipt, edit)),
 

@@ -1,5 +1,5 @@
+import { AppError } from '@/common/appError';
 import type { SyncContext } from '@/features/sync/data/syncContext';
-import { AppError } from '@/features/sync/domain/appError';
 import type { ImageFiles, ImageSource } from '@/infrastructure/device/imageFiles';
 
 import { createThumbnail } from './createThumbnail';

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@/features/sync/domain/appError';
+import type { ErrorCode } from '@/common/appError';
 
 import type { Receipt, ReceiptSummary } from '../domain/receipt';
 import type { ReceiptStatus } from '../domain/receiptStatus';

@@ -1,6 +1,6 @@
 import type { Period } from './period';
 
-export type StatusFilter = 'all' | 'unsent' | 'sent';
+type StatusFilter = 'all' | 'unsent' | 'sent';
 
 export interface ReceiptFilter {
   status: StatusFilter;

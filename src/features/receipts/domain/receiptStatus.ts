@@ -1,8 +1,8 @@
-import { AppError } from '@/features/sync/domain/appError';
+import { AppError } from '@/common/appError';
 
 export type ReceiptStatus = 'draft' | 'queued' | 'sending' | 'sent' | 'imported' | 'failed';
 
-export type StatusEvent =
+type StatusEvent =
   | 'edit'
   | 'confirm'
   | 'send'

@@ -6,7 +6,7 @@ import { getPreference, setPreference } from '@/infrastructure/database/preferen
 import type { Language } from '@/infrastructure/localization/translator';
 import type { AppearancePreference } from '@/infrastructure/theme/colors';
 
-export type LanguagePreference = Language | 'system';
+type LanguagePreference = Language | 'system';
 
 interface Preferences {
   language: LanguagePreference;

@@ -1,10 +1,10 @@
+import { AppError, getErrorCode } from '@/common/appError';
 import { putRemoteReceipt, uploadRemoteImage } from '@/features/receipts/data/receiptApi';
 import { findLocalImageUri } from '@/features/receipts/data/receiptImages';
 import type { Receipt } from '@/features/receipts/domain/receipt';
 import { isOnline } from '@/infrastructure/api/network';
 
 import type { SyncContext } from './syncContext';
-import { AppError, getErrorCode } from '../domain/appError';
 import { mergeRemoteReceipt } from '../domain/mergeRemote';
 import { applyPutReply, applySendFailure, markSending } from '../domain/sendAttempt';
 

@@ -1,9 +1,9 @@
+import { Mutex } from '@/common/Mutex';
 import { ReceiptQueries } from '@/features/receipts/data/ReceiptQueries';
 import { ReceiptStore } from '@/features/receipts/data/ReceiptStore';
 import { createApiClient } from '@/infrastructure/api/apiClient';
 import type { ApiClient } from '@/infrastructure/api/apiClient';
 import type { Database } from '@/infrastructure/database/Database';
-import { Mutex } from '@/infrastructure/database/Mutex';
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
 
 interface AccountStorage {
@@ -23,7 +23,7 @@ export interface SyncContext extends AccountStorage {
   imageFiles: ImageFiles;
 }
 
-export interface SyncContextOptions {
+interface SyncContextOptions {
   database: Database;
   imageFiles: ImageFiles;
   accountId: string;

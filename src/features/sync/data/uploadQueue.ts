@@ -1,8 +1,8 @@
+import { getErrorCode } from '@/common/appError';
 import { isOnline, subscribeToNetwork } from '@/infrastructure/api/network';
 
 import { sendReceipt } from './sendReceipt';
 import type { SyncContext } from './syncContext';
-import { getErrorCode } from '../domain/appError';
 import { getRemainingDelayMs, markRequeued, MAX_RETRY_DELAY_MS } from '../domain/sendAttempt';
 
 /** Resolves to the delay until the next receipt is due, or to `null` if the queue is empty. */

@@ -1,8 +1,8 @@
+import { AppError } from '@/common/appError';
+import type { ErrorCode } from '@/common/appError';
 import type { Receipt } from '@/features/receipts/domain/receipt';
 import { markRetried } from '@/features/receipts/domain/receiptEdits';
 
-import { AppError } from './appError';
-import type { ErrorCode } from './appError';
 import { revertToRemote } from './mergeRemote';
 
 export type ConflictChoice = 'local' | 'remote';

@@ -1,7 +1,7 @@
+import type { ErrorCode } from '@/common/appError';
 import type { Receipt, RemoteReceipt } from '@/features/receipts/domain/receipt';
 import { getNextStatus } from '@/features/receipts/domain/receiptStatus';
 
-import type { ErrorCode } from './appError';
 import { mergeRemoteReceipt } from './mergeRemote';
 
 export const RETRY_DELAYS_MS = [2_000, 8_000, 30_000];

@@ -32,7 +32,7 @@ export interface SyncModel {
   localDeletions: { device: SimulatedDevice; id: string }[];
 }
 
-export interface ServerWrite {
+interface ServerWrite {
   accountId: string;
   previous: ReceiptRecord | undefined;
   current: ReceiptRecord;

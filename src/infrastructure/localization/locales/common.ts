@@ -8,6 +8,7 @@ export const common = defineMessages({
     delete: '削除',
     retry: '再試行',
     fields: { amount: '金額', date: '日付', payee: '支払先' },
+    image: { label: '領収書の画像', zoomIn: '拡大', zoomOut: '全体' },
     tabs: {
       receipts: '領収書',
       capture: '撮影',
@@ -27,6 +28,7 @@ export const common = defineMessages({
     delete: 'Delete',
     retry: 'Retry',
     fields: { amount: 'Amount', date: 'Date', payee: 'Payee' },
+    image: { label: 'Receipt image', zoomIn: 'Zoom', zoomOut: 'Fit' },
     tabs: {
       receipts: 'Receipts',
       capture: 'Capture',

@@ -15,7 +15,6 @@ export const detail = defineMessages({
       message: 'ほかの領収書は一覧からご覧いただけます。',
     },
     image: {
-      label: '領収書の画像',
       zoom: '画像を拡大',
       downloading: '画像を読み込んでいます',
       unavailable: '画像を表示できません',
@@ -55,7 +54,6 @@ export const detail = defineMessages({
       message: 'Your other receipts are in the list.',
     },
     image: {
-      label: 'Receipt image',
       zoom: 'Enlarge image',
       downloading: 'Loading the image',
       unavailable: 'Image unavailable',

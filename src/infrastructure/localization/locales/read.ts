@@ -12,12 +12,6 @@ export const read = defineMessages({
     offline: 'オフラインのため\n手入力してください',
     selectRowFirst: '先に、読み取る項目を選んでください',
     duplicate: { message: '同じ日付・金額の領収書があります', view: '見る' },
-    sendFailure: { retry: '再送信' },
-    image: {
-      label: '領収書の画像',
-      zoomIn: '拡大',
-      zoomOut: '全体',
-    },
     hints: {
       reading: '読み取っています…',
       review: '直すときは項目を選びます',
@@ -71,12 +65,6 @@ export const read = defineMessages({
     offline: 'Reading unavailable offline, enter manually',
     selectRowFirst: 'First select the row to read',
     duplicate: { message: 'Another receipt has the same date and amount', view: 'View' },
-    sendFailure: { retry: 'Retry' },
-    image: {
-      label: 'Receipt image',
-      zoomIn: 'Zoom',
-      zoomOut: 'Fit',
-    },
     hints: {
       reading: 'Reading the receipt…',
       review: 'Select a row to correct it',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
-import { RAISED_BUTTON_OVERHANG, useTabBarHeight } from '@/navigation/tabBarLayout';
+import { useTabBarInset } from '@/navigation/tabBarLayout';
 
 import { CaptureHeader } from './CaptureHeader';
 import type { PhotoInput } from '../hooks/usePhotoInput';
@@ -25,7 +25,7 @@ interface CameraNoticeProps {
 /** Explains why there is no camera image. The photo library stays available. */
 export function CameraNotice({ reason, photoInput, children }: CameraNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useTabBarHeight() + RAISED_BUTTON_OVERHANG;
+  const paddingBottom = useTabBarInset();
   return (
     <View style={[styles.notice, { paddingBottom }]}>
       <CaptureHeader errorMessage={photoInput.errorMessage} />

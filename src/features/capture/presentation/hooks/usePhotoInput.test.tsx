@@ -3,9 +3,10 @@ import { impactAsync } from 'expo-haptics';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
+import { pressButton } from '@/testing/buttons';
 import { drawReceiptPhoto, loadSkia, PHOTO_SIZE, writeTestFile } from '@/testing/images/testImages';
 
-import { pressButton, renderLiveCapture } from '../../testing/renderCapture';
+import { renderLiveCapture } from '../../testing/renderCapture';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

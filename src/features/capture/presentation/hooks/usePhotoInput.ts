@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { AppError, getErrorCode } from '@/common/appError';
 import { normalizePhoto } from '@/features/crop/data/photo';
-import { AppError, getErrorCode } from '@/features/sync/domain/appError';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import type { CameraHandle } from '@/infrastructure/device/camera';

@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  pressButton,
-  renderCapture,
-  renderLiveCapture,
-  setAppState,
-} from '../../testing/renderCapture';
+import { pressButton } from '@/testing/buttons';
+
+import { renderCapture, renderLiveCapture, setAppState } from '../../testing/renderCapture';
 
 function queryPreview() {
   return screen.queryByTestId('camera-preview', { includeHiddenElements: true });

@@ -7,15 +7,11 @@ import {
   useDerivedValue,
 } from 'react-native-reanimated';
 
+import { getButton } from '@/testing/buttons';
 import { loadSkia } from '@/testing/images/testImages';
 import { findNonWorkletNames } from '@/testing/workletInspection';
 
-import {
-  dragCorner,
-  expectCornerAt,
-  getButton,
-  renderDetectedCrop,
-} from '../../testing/renderCrop';
+import { dragCorner, expectCornerAt, renderDetectedCrop } from '../../testing/renderCrop';
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');

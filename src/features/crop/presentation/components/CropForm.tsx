@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getErrorCode } from '@/common/appError';
 import { Button } from '@/components/Button';
 import { ContentColumn } from '@/components/ContentColumn';
 import { IconButton } from '@/components/IconButton';
 import { StackHeader } from '@/components/StackHeader';
-import { getErrorCode } from '@/features/sync/domain/appError';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton } from '@/testing/buttons';
 import {
   drawReceiptPhoto,
   getImageSize,
@@ -11,7 +12,7 @@ import { renderApp } from '@/testing/renderApp';
 import { createTestAccount } from '@/testing/testAccount';
 
 import { shiftCorners } from '../../domain/geometry';
-import { expectCornerAt, getButton, layOutEditor } from '../../testing/renderCrop';
+import { expectCornerAt, layOutEditor } from '../../testing/renderCrop';
 
 beforeAll(loadSkia);
 

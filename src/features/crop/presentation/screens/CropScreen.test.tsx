@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
+import { getButton } from '@/testing/buttons';
 import { getImageSize, loadSkia, PAPER_CORNERS } from '@/testing/images/testImages';
 
 import { shiftCorners } from '../../domain/geometry';
 import {
   dragCorner,
   expectCornerAt,
-  getButton,
   renderCrop,
   renderDetectedCrop,
 } from '../../testing/renderCrop';

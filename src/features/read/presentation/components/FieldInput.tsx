@@ -5,13 +5,15 @@ import type { FieldName } from '@/features/receipts/domain/receipt';
 import { formatYen } from '@/features/receipts/presentation/formatters';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { createThemedStyles, useTheme } from '@/infrastructure/theme/ThemeProvider';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/infrastructure/theme/tokens';
+import {
+  MAX_AMOUNT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '@/infrastructure/theme/tokens';
 import { getFontStyle, TEXT_VARIANTS } from '@/infrastructure/theme/typography';
 
 import type { FieldState } from '../hooks/useReceiptForm';
-
-/** At this scale ¥9,999,999 still fits on one line of a 320 pt phone. */
-export const MAX_AMOUNT_FONT_SCALE = 1.5;
 
 const INPUT_PROPS: Record<FieldName, TextInputProps> = {
   // The yen keypad replaces the soft keyboard. Pasting and a hardware keyboard still work.

@@ -5,10 +5,9 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { useTheme } from '@/infrastructure/theme/ThemeProvider';
-import { SPACING } from '@/infrastructure/theme/tokens';
+import { MAX_AMOUNT_FONT_SCALE, SPACING } from '@/infrastructure/theme/tokens';
 
 import { ConfidenceBadge } from './ConfidenceBadge';
-import { MAX_AMOUNT_FONT_SCALE } from './FieldInput';
 import type { FieldRowContent } from '../hooks/useFieldRowContent';
 import type { FieldState } from '../hooks/useReceiptForm';
 

@@ -39,7 +39,7 @@ export function ReceiptCanvas({ uri, editor }: ReceiptCanvasProps): ReactNode {
     <>
       <ImageViewport
         uri={uri}
-        label={t('read.image.label')}
+        label={t('common.image.label')}
         imageZoom={imageZoom}
         gesture={gesture}
       >

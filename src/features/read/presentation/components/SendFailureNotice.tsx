@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { hasConflict, type Receipt } from '@/features/receipts/domain/receipt';
 import { ConflictNotice } from '@/features/receipts/presentation/components/ConflictNotice';
-import { getErrorCodeMessage } from '@/features/receipts/presentation/errorMessages';
+import { getErrorCodeMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
 interface SendFailureNoticeProps {
@@ -20,7 +20,7 @@ export function SendFailureNotice({ receipt, onRetry }: SendFailureNoticeProps):
       variant="error"
       icon="error"
       message={getErrorCodeMessage(receipt.errorCode, t)}
-      action={{ label: t('read.sendFailure.retry'), onPress: onRetry }}
+      action={{ label: t('receipts.resend'), onPress: onRetry }}
     />
   );
 }

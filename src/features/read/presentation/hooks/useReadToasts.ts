@@ -1,5 +1,5 @@
 import { showToast } from '@/components/Toast';
-import { getErrorMessage } from '@/features/receipts/presentation/errorMessages';
+import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import type { MessageKey } from '@/infrastructure/localization/translator';
 

@@ -10,7 +10,7 @@ import type {
 } from '@/features/receipts/domain/receipt';
 import type { FieldEdit } from '@/features/receipts/domain/receiptEdits';
 import { useReceiptCommands } from '@/features/receipts/presentation/hooks/useReceiptCommands';
-import { useToday } from '@/infrastructure/device/useToday';
+import { useToday } from '@/hooks/useToday';
 
 import { useReadToasts } from './useReadToasts';
 import { useRememberedPayee } from './useRememberedPayee';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
-import { AppError } from '@/features/sync/domain/appError';
+import { AppError } from '@/common/appError';
 import { createTranslator } from '@/infrastructure/localization/translator';
 import { THEMES } from '@/infrastructure/theme/colors';
 import { setOnline } from '@/testing/network';

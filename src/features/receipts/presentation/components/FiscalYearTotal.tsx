@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useToday } from '@/infrastructure/device/useToday';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { MAX_BAR_FONT_SCALE } from '@/infrastructure/theme/tokens';
 

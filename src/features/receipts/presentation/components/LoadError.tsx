@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
-
-import { getErrorMessage } from '../errorMessages';
 
 interface LoadErrorProps {
   error: unknown;

@@ -5,15 +5,15 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ZoomableImage } from '@/components/ZoomableImage';
+import { getErrorCodeMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { ThemeProvider } from '@/infrastructure/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/infrastructure/theme/tokens';
 import { useIsTablet } from '@/infrastructure/theme/useIsTablet';
 
-import type { ReceiptSummary } from '../../domain/receipt';
-import { getErrorCodeMessage } from '../errorMessages';
 import { ExpandableImage } from './ExpandableImage';
+import type { ReceiptSummary } from '../../domain/receipt';
 import { useReceiptImage } from '../hooks/useReceiptImage';
 
 interface ReceiptImagePanelProps {
@@ -28,7 +28,7 @@ function PanelContent({ receipt }: ReceiptImagePanelProps): ReactNode {
     // The full-screen viewer supports portrait only, so a tablet zooms in place.
     return isTablet ? (
       <View style={styles.zoomArea}>
-        <ZoomableImage uri={image.uri} label={t('detail.image.label')} />
+        <ZoomableImage uri={image.uri} label={t('common.image.label')} />
       </View>
     ) : (
       <ExpandableImage uri={image.uri} />

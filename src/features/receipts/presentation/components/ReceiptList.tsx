@@ -6,17 +6,17 @@ import { RefreshControl, StyleSheet } from 'react-native';
 import { ContentColumn } from '@/components/ContentColumn';
 import { showToast } from '@/components/Toast';
 import { useReceiptRefresh } from '@/features/sync/presentation/hooks/useReceiptRefresh';
+import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { useTheme } from '@/infrastructure/theme/ThemeProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
-import { RAISED_BUTTON_OVERHANG, useTabBarHeight } from '@/navigation/tabBarLayout';
+import { useTabBarInset } from '@/navigation/tabBarLayout';
 
-import type { ReceiptSummary } from '../../domain/receipt';
-import type { ReceiptFilter } from '../../domain/receiptFilter';
-import { getErrorMessage } from '../errorMessages';
 import { LoadError } from './LoadError';
 import { ReceiptListSkeleton } from './ReceiptListSkeleton';
 import { ReceiptRow } from './ReceiptRow';
+import type { ReceiptSummary } from '../../domain/receipt';
+import type { ReceiptFilter } from '../../domain/receiptFilter';
 import { useReceiptList } from '../hooks/useReceiptQueries';
 
 interface ReceiptListProps {
@@ -36,7 +36,7 @@ function renderReceipt({ item }: ListRenderItemInfo<ReceiptSummary>): ReactEleme
 export function ReceiptList({ filter, header, emptyState }: ReceiptListProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const paddingBottom = useTabBarHeight() + RAISED_BUTTON_OVERHANG;
+  const paddingBottom = useTabBarInset();
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useReceiptList(filter);
   const { refresh, isRefreshing } = useReceiptRefresh();
   const listRef = useRef<FlashListRef<ReceiptSummary>>(null);

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { getErrorCodeMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { createThemedStyles } from '@/infrastructure/theme/ThemeProvider';
 import { SPACING } from '@/infrastructure/theme/tokens';
 
 import { hasConflict, type ReceiptSummary } from '../../domain/receipt';
-import { getErrorCodeMessage } from '../errorMessages';
 import { useCommandRunner } from '../hooks/useCommandRunner';
 import { useOpenReceipt } from '../hooks/useOpenReceipt';
 

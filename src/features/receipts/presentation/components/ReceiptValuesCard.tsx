@@ -4,14 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
-import { SPACING } from '@/infrastructure/theme/tokens';
+import { MAX_AMOUNT_FONT_SCALE, SPACING } from '@/infrastructure/theme/tokens';
 
 import type { ReceiptSummary } from '../../domain/receipt';
 import { formatFullDate, formatYen } from '../formatters';
 import { StatusBadge } from './StatusBadge';
-
-/** Keeps a seven-digit amount on one line on a 320 pt phone. */
-const MAX_AMOUNT_FONT_SCALE = 1.5;
 
 export function ReceiptValuesCard({ receipt }: { receipt: ReceiptSummary }): ReactNode {
   const { language, t } = useTranslation();

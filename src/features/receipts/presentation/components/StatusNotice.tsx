@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { useIsOnline } from '@/infrastructure/api/useIsOnline';
+import { getErrorCodeMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
-import { hasConflict, type ReceiptSummary } from '../../domain/receipt';
-import { getErrorCodeMessage } from '../errorMessages';
 import { NoticeCard } from './NoticeCard';
+import { hasConflict, type ReceiptSummary } from '../../domain/receipt';
 import { useCommandRunner } from '../hooks/useCommandRunner';
 
 /** Says what happens next to a receipt that is being sent, has failed or is locked. */

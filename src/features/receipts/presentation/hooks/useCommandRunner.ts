@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { showToast } from '@/components/Toast';
+import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
-import type { ReceiptCommands } from '../../data/receiptCommands';
-import { getErrorMessage } from '../errorMessages';
 import { useReceiptCommands } from './useReceiptCommands';
+import type { ReceiptCommands } from '../../data/receiptCommands';
 
 type CommandCall = (commands: ReceiptCommands) => Promise<unknown>;
 

@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { showToast } from '@/components/Toast';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import type { ConfirmationRequest } from '@/infrastructure/device/dialogs';
+import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import type { Translate } from '@/infrastructure/localization/translator';
 
-import type { Receipt } from '../../domain/receipt';
-import { getErrorMessage } from '../errorMessages';
 import { useReceiptCommands } from './useReceiptCommands';
+import type { Receipt } from '../../domain/receipt';
 
 interface DeleteReceiptFlow {
   /** Asks for confirmation first. Resolves to whether the receipt was deleted; never rejects. */

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { getErrorCode } from '@/common/appError';
+import type { ErrorCode } from '@/common/appError';
 import { useAccountServices } from '@/features/auth/presentation/hooks/useAccount';
-import { getErrorCode } from '@/features/sync/domain/appError';
-import type { ErrorCode } from '@/features/sync/domain/appError';
 
 import { findLocalImageUri, restoreImage } from '../../data/receiptImages';
 import type { ImageKind, ReceiptSummary } from '../../domain/receipt';

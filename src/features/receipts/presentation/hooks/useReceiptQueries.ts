@@ -3,7 +3,6 @@ import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tans
 
 import { useAccountServices } from '@/features/auth/presentation/hooks/useAccount';
 
-import { getReceiptKey, RECEIPTS_KEY } from './receiptQueryCache';
 import { PAGE_SIZE } from '../../data/ReceiptQueries';
 import type { DuplicateCriteria, PageCursor, ReceiptQueries } from '../../data/ReceiptQueries';
 import type { FiscalYearTotals } from '../../domain/period';
@@ -11,6 +10,7 @@ import type { Receipt, ReceiptSummary } from '../../domain/receipt';
 import type { ReceiptFilter, ReceiptTotals } from '../../domain/receiptFilter';
 import { UNSENT_STATUSES } from '../../domain/receiptStatus';
 import type { ReceiptStatus } from '../../domain/receiptStatus';
+import { getReceiptKey, RECEIPTS_KEY } from '../receiptQueryCache';
 
 /** For a single read inside an event handler. The hooks below update by themselves. */
 export function useReceiptQueries(): ReceiptQueries {

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { showToast } from '@/components/Toast';
 import { useSignOut } from '@/features/auth/presentation/hooks/useAccount';
 import { UNSENT_STATUSES } from '@/features/receipts/domain/receiptStatus';
-import { getErrorMessage } from '@/features/receipts/presentation/errorMessages';
 import { useReceiptQueries } from '@/features/receipts/presentation/hooks/useReceiptQueries';
 import { useAppServices } from '@/infrastructure/device/AppServices';
+import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
 /** Returns a function that signs out after a confirmation, which warns about unsent receipts. */

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { THEMES } from '@/infrastructure/theme/colors';
 import { fakeApi } from '@/testing/api/fakeApi';
+import { pressButton } from '@/testing/buttons';
 import { renderApp } from '@/testing/renderApp';
 import { createTestAccount, STAFF_ACCOUNT } from '@/testing/testAccount';
 import { createFakeDialogs } from '@/testing/testServices';
@@ -10,10 +11,6 @@ jest.mock('@/infrastructure/config/environment', () => ({
   ...jest.requireActual('@/infrastructure/config/environment'),
   APP_VERSION: '2.3.4',
 }));
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 it('shows the name, role and assembly of the account', async () => {
   await renderApp('Settings', { account: createTestAccount({ account: STAFF_ACCOUNT }) });

@@ -12,14 +12,14 @@ import { Touchable } from '@/components/Touchable';
 import { APP_VERSION } from '@/infrastructure/config/environment';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { MIN_TOUCH_SIZE, SPACING } from '@/infrastructure/theme/tokens';
-import { RAISED_BUTTON_OVERHANG, useTabBarHeight } from '@/navigation/tabBarLayout';
+import { useTabBarInset } from '@/navigation/tabBarLayout';
 
 import { AccountCard } from '../components/AccountCard';
 import { DisplaySection } from '../components/DisplaySection';
 import { useSignOutFlow } from '../hooks/useSignOutFlow';
 
 const HELP_LINKS = [
-  { routeName: 'Guidelines', icon: 'lightbulb', labelKey: 'settings.guidelines' },
+  { routeName: 'Guidelines', icon: 'lightbulb', labelKey: 'guidelines.title' },
   { routeName: 'Support', icon: 'help', labelKey: 'support.title' },
   { routeName: 'Feedback', icon: 'star', labelKey: 'support.feedback.title' },
 ] as const;
@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestSignOut = useSignOutFlow();
-  const paddingBottom = useTabBarHeight() + RAISED_BUTTON_OVERHANG;
+  const paddingBottom = useTabBarInset();
   return (
     <Screen>
       <TabHeader title={t('common.tabs.settings')} />

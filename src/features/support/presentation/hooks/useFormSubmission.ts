@@ -6,8 +6,8 @@ import { Keyboard } from 'react-native';
 
 import { showToast } from '@/components/Toast';
 import { useApiClient } from '@/features/auth/presentation/hooks/useAccount';
-import { getErrorMessage } from '@/features/receipts/presentation/errorMessages';
-import { createId } from '@/infrastructure/database/createId';
+import { createId } from '@/infrastructure/device/createId';
+import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
 import { useDiscardGuard } from './useDiscardGuard';

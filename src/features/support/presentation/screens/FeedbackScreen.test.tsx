@@ -1,15 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { fakeApi } from '@/testing/api/fakeApi';
+import { pressButton } from '@/testing/buttons';
 import { setOnline } from '@/testing/network';
 import { renderApp } from '@/testing/renderApp';
 
 function selectFourStars() {
   return userEvent.press(screen.getByRole('radio', { name: '4 stars, Satisfied' }));
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 it('starts without a rating', async () => {

@@ -1,16 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fakeApi } from '@/testing/api/fakeApi';
+import { pressButton } from '@/testing/buttons';
 import { renderApp } from '@/testing/renderApp';
 import { createFakeDialogs } from '@/testing/testServices';
 
 function fillForm({ subject = '送信できない', body = '昨日から送信に失敗します。' } = {}) {
   fireEvent.changeText(screen.getByLabelText('Subject'), subject);
   fireEvent.changeText(screen.getByLabelText('Message'), body);
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 function getRequestBodies() {

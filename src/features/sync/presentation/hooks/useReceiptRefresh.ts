@@ -6,7 +6,7 @@ import { useAccountServices } from '@/features/auth/presentation/hooks/useAccoun
 
 import { refreshReceipts } from '../../data/refreshReceipts';
 
-export interface ReceiptRefresh {
+interface ReceiptRefresh {
   /** For pull-to-refresh. Rejects with an `AppError`. */
   refresh: () => Promise<void>;
   /** True only during `refresh`; the poll on focus is silent. */

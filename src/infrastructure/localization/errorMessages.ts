@@ -1,5 +1,6 @@
-import { type ErrorCode, getErrorCode } from '@/features/sync/domain/appError';
-import type { Translate } from '@/infrastructure/localization/translator';
+import { type ErrorCode, getErrorCode } from '@/common/appError';
+
+import type { Translate } from './translator';
 
 export function getErrorCodeMessage(code: ErrorCode | null, t: Translate): string {
   return t(`errors.codes.${code ?? 'unknown'}`);

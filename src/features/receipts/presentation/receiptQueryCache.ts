@@ -1,6 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import type { ReceiptChange } from '../../data/ReceiptTransaction';
+import type { ReceiptChange } from '../data/ReceiptTransaction';
 
 /** The first element of the key of every query that reads more than one receipt. */
 export const RECEIPTS_KEY = 'receipts';

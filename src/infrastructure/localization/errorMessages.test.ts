@@ -1,7 +1,7 @@
-import { AppError } from '@/features/sync/domain/appError';
-import { createTranslator } from '@/infrastructure/localization/translator';
+import { AppError } from '@/common/appError';
 
 import { getErrorMessage } from './errorMessages';
+import { createTranslator } from './translator';
 
 it('translates the code of an AppError', () => {
   const error = new AppError('network_error', 'connection refused');
