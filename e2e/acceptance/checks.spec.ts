@@ -4,7 +4,7 @@ import {
   dragCorner,
   getHandlePositions,
   getSample,
-  shootSample,
+  captureSample,
 } from '../support/camera';
 import { getReceiptRow, openTab, pressButton, waitForToast } from '../support/controls';
 import { devApi } from '../support/devApi';
@@ -47,7 +47,7 @@ test('2. Camera permission', async ({ page, t }) => {
 
 test('3. Cropping', async ({ page, t }) => {
   const { corners } = await getSample(page);
-  await shootSample(page, t);
+  await captureSample(page, t);
   const handles = await getHandlePositions(page, t);
   const errors = handles.map(({ x, y }, index) =>
     Math.hypot(x - corners[index].x, y - corners[index].y),

@@ -1,5 +1,5 @@
 // Flows that cross the app, the API and the expense service.
-import { acceptCrop, getSample, shootSample } from '../support/camera';
+import { acceptCrop, getSample, captureSample } from '../support/camera';
 import { getReceiptRow, openTab, pressButton } from '../support/controls';
 import { devApi } from '../support/devApi';
 import { EXPENSE_SERVICE_URL } from '../support/environment';
@@ -14,7 +14,7 @@ for (const sampleName of ['stationery', 'long', 'landscape', 'taxi'] as const) {
   test(`three taps send the right values of the ${sampleName} sample`, async ({ page, t }) => {
     const { values } = await getSample(page, sampleName);
 
-    await shootSample(page, t, sampleName);
+    await captureSample(page, t, sampleName);
     await acceptCrop(page, t);
     await waitForAutoRead(page);
     await confirmReceipt(page, t);

@@ -4,14 +4,15 @@ import type { Translate } from '@/infrastructure/localization/translator';
 
 import type { CaptureControls } from '../../dev/services/captureControls';
 import { pressShutter, setCaptureControls } from '../support/camera';
+import { openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshots } from '../support/screenshots';
 import { openAppWithNewAccount } from '../support/session';
 
 async function reopenCapture(page: Page, t: Translate, controls: Partial<CaptureControls>) {
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await openTab(page, t, 'settings');
   await setCaptureControls(page, controls);
-  await page.getByRole('tab', { name: t('common.tabs.capture') }).click();
+  await openTab(page, t, 'capture');
 }
 
 test.beforeEach(async ({ page, t }) => {

@@ -3,7 +3,7 @@ import {
   getUseButton,
   pressShutter,
   setCaptureControls,
-  shootSample,
+  captureSample,
   startCornerDrag,
 } from '../support/camera';
 import { expect, test } from '../support/fixtures';
@@ -13,7 +13,7 @@ import { openAppWithNewAccount } from '../support/session';
 test.beforeEach(({ page, t }) => openAppWithNewAccount(page, t));
 
 test('Crop with a detected receipt', async ({ page, t }) => {
-  await shootSample(page, t);
+  await captureSample(page, t);
   await expect(page.getByText(t('crop.statuses.detected'))).toBeVisible();
   await saveScreenshots(page, 'crop-detected');
 
@@ -32,18 +32,18 @@ test('Crop with a detected receipt', async ({ page, t }) => {
 });
 
 test('Crop with a poor photo', async ({ page, t }) => {
-  await shootSample(page, t, 'noReceipt');
+  await captureSample(page, t, 'noReceipt');
   await expect(page.getByText(t('crop.statuses.notDetected'))).toBeVisible();
   await saveScreenshots(page, 'crop-adjust-corners');
   await page.getByRole('button', { name: t('crop.retake') }).click();
 
-  await shootSample(page, t, 'blurred');
+  await captureSample(page, t, 'blurred');
   await expect(page.getByText(t('crop.hints.blur'))).toBeVisible();
   await saveScreenshots(page, 'crop-photo-warning');
 });
 
 test('Crop while detecting', async ({ page, t }) => {
-  await shootSample(page, t);
+  await captureSample(page, t);
   await setCaptureControls(page, { workletFault: 'hangs' });
   await saveScreenshots(page, 'crop-detecting', async () => {
     await page.getByRole('button', { name: t('crop.retake') }).click();
@@ -53,7 +53,7 @@ test('Crop while detecting', async ({ page, t }) => {
 });
 
 test('Crop after Use', async ({ page, t }) => {
-  await shootSample(page, t);
+  await captureSample(page, t);
   await setCaptureControls(page, { workletFault: 'fails' });
   await getUseButton(page, t).click();
   await expect(page.getByText(t('crop.statuses.flatteningFailed'))).toBeVisible();

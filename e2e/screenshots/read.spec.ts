@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import type { Translate } from '@/infrastructure/localization/translator';
 
 import type { SampleName } from '../../dev/samples/samples';
-import { acceptCrop, getSample, shootSample } from '../support/camera';
+import { acceptCrop, getSample, captureSample } from '../support/camera';
+import { openTab } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import {
@@ -23,7 +24,7 @@ import { openAppWithNewAccount } from '../support/session';
 const READ_FIELDS_URL = `${API_URL}/read/fields`;
 
 async function openRead(page: Page, t: Translate, scene: SampleName = 'stationery') {
-  await shootSample(page, t, scene);
+  await captureSample(page, t, scene);
   await acceptCrop(page, t);
 }
 
@@ -57,7 +58,7 @@ test('read filled, with a selected row and while drawing a box', async ({ page, 
 });
 
 test('read with low confidence', async ({ page, t }) => {
-  await shootSample(page, t);
+  await captureSample(page, t);
   const { values, textCenters } = await getSample(page);
   const createReading = (field: keyof typeof textCenters, value: string, w: number) => ({
     rawText: value,
@@ -111,7 +112,7 @@ test('read with the keypad, the date picker, warnings and the menu', async ({ pa
 });
 
 test('read offline', async ({ page, context, t }) => {
-  await shootSample(page, t);
+  await captureSample(page, t);
   await context.setOffline(true);
   await acceptCrop(page, t);
   await expect(getRow(page, 'amount')).toContainText(t('read.offline'));
@@ -134,7 +135,7 @@ test('read with a possible duplicate, and payee suggestions', async ({ page, t }
   await openRead(page, t);
   await waitForAutoRead(page);
   await confirmReceipt(page, t);
-  await page.getByRole('tab', { name: t('common.tabs.capture') }).click();
+  await openTab(page, t, 'capture');
   await openRead(page, t);
   await expect(page.getByText(t('read.duplicate.message'))).toBeVisible();
   await saveScreenshots(page, 'read-duplicate');
@@ -150,7 +151,7 @@ test('read after a failed send', async ({ page, t }) => {
   await openRead(page, t);
   await waitForAutoRead(page);
   await confirmReceipt(page, t);
-  // The queue gives up after backoffs of 2, 8 and 30 seconds.
+  // The receipt fails after backoffs of 2, 8 and 30 seconds.
   await page.getByRole('button', { name: t('receipts.resend') }).waitFor({ timeout: 60_000 });
   await page
     .getByRole('button', { name: /あおば文具店/ })

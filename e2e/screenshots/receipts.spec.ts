@@ -89,7 +89,7 @@ test('receipts in every status', async ({ page, t }) => {
   await confirmReceipt(page, t);
   await reopenReceipt(page, t, '中央駐車場');
   await pressButton(page, t('common.back'));
-  // The queue gives up after backoffs of 2, 8 and 30 seconds.
+  // The receipt fails after backoffs of 2, 8 and 30 seconds.
   await page.getByRole('button', { name: t('receipts.resend') }).waitFor({ timeout: 60_000 });
   await saveScreenshots(page, 'receipts-failed');
 

@@ -39,7 +39,7 @@ export async function waitForDetection(page: Page, t: Translate) {
 }
 
 /** Goes from Capture to Crop with a sample scene. */
-export async function shootSample(
+export async function captureSample(
   page: Page,
   t: Translate,
   scene: CaptureControls['scene'] = 'stationery',
@@ -50,7 +50,7 @@ export async function shootSample(
 }
 
 /** Goes from Capture to Crop with the image at `imagePath`. */
-export async function shootImageFile(page: Page, t: Translate, imagePath: string) {
+export async function captureImageFile(page: Page, t: Translate, imagePath: string) {
   await setCaptureControls(page, { scene: 'file' });
   const fileChooser = page.waitForEvent('filechooser');
   await pressShutter(page, t);

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Translate } from '@/infrastructure/localization/translator';
 
-import { acceptCrop, shootSample } from './camera';
+import { acceptCrop, captureSample } from './camera';
 import { getReceiptRow } from './controls';
 import { devApi } from './devApi';
 import { confirmReceipt, waitForAutoRead } from './read';
@@ -19,7 +19,7 @@ export async function signInOnEmptyServer(page: Page) {
 
 /** Goes from Capture to Read, with the rows filled from the sample receipt. */
 export async function readSample(page: Page, t: Translate) {
-  await shootSample(page, t);
+  await captureSample(page, t);
   await acceptCrop(page, t);
   await waitForAutoRead(page);
 }

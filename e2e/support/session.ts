@@ -6,10 +6,10 @@ import type { Translate } from '@/infrastructure/localization/translator';
 
 import { API_URL } from './environment';
 
-export const MEMBER_NAME = '山田 花子';
+const MEMBER_NAME = '山田 花子';
 export const STAFF_NAME = '佐藤 一郎';
 
-export async function openSignInPopup(page: Page) {
+async function openSignInPopup(page: Page) {
   const popup = page.waitForEvent('popup');
   await page.getByRole('button', { name: 'Link account' }).click();
   return popup;

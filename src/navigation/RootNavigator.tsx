@@ -23,7 +23,7 @@ export function RootNavigator(): ReactNode {
       <ThemedNavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="SignIn">
-            {() => <SignInScreen database={database} isSessionExpired={session.expired} />}
+            {() => <SignInScreen database={database} isSessionExpired={session.isExpired} />}
           </Stack.Screen>
         </Stack.Navigator>
       </ThemedNavigationContainer>

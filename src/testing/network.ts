@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 
-/** Airplane mode. Wrap the call in `act` while a component is mounted. */
+/** Wrap the call in `act` while a component is mounted. */
 export function setOnline(isOnline: boolean) {
   onlineManager.setOnline(isOnline);
 }

@@ -35,7 +35,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(() => {
-  fakeApi.reset();
+  fakeApi.resetState();
   deleteAllRows();
   setOnline(true);
   sockets.length = 0;

@@ -7,7 +7,7 @@ import { fakeWorkletRunner } from './fakeWorkletRunner';
 import { createMemoryImageFiles } from './memoryImageFiles';
 import { createMemoryTokenStore } from './memoryTokenStore';
 
-/** A user who gives the same answer to every confirmation. */
+/** Resolves every confirmation to `isConfirmed`. */
 export function createFakeDialogs(isConfirmed: boolean) {
   return { confirmDestructiveAction: jest.fn().mockResolvedValue(isConfirmed) };
 }

@@ -17,7 +17,7 @@ interface ApiClientOptions {
 
 /**
  * Creates the `client` argument of the generated functions, which then reject with an `AppError`.
- * The token is fixed for the client's lifetime, so a request cannot borrow another account's.
+ * The token is fixed for the client's lifetime, so a request cannot use another account's.
  */
 export function createApiClient({ token, onUnauthorized }: ApiClientOptions = {}): ApiClient {
   const client = createClient({

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { AppError } from '@/common/appError';
 
-// React Query's manager holds the one connection flag, which `startNetworkMonitor` feeds.
+// React Query's manager holds the one connection flag, which `startNetworkMonitor` updates.
 
 export function isOnline(): boolean {
   return onlineManager.isOnline();

@@ -26,11 +26,11 @@ export class Database {
     this.connection = connection;
   }
 
-  getFirst<Row>(sql: string, params: SQLiteBindParams = []): Promise<Row | null> {
+  getFirstRow<Row>(sql: string, params: SQLiteBindParams = []): Promise<Row | null> {
     return this.mutex.runExclusive(() => this.connection.getFirstAsync<Row>(sql, params));
   }
 
-  getAll<Row>(sql: string, params: SQLiteBindParams = []): Promise<Row[]> {
+  getAllRows<Row>(sql: string, params: SQLiteBindParams = []): Promise<Row[]> {
     return this.mutex.runExclusive(() => this.connection.getAllAsync<Row>(sql, params));
   }
 

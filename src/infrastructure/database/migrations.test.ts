@@ -25,7 +25,7 @@ test('changes nothing when a migration fails', async () => {
 
   await expect(result).rejects.toMatchObject({ message: 'no such table: missing_table' });
   expect(await getPreference(database, 'language')).toBe('ja');
-  expect(await database.getFirst('PRAGMA user_version')).toEqual({
+  expect(await database.getFirstRow('PRAGMA user_version')).toEqual({
     user_version: MIGRATIONS.length,
   });
 });

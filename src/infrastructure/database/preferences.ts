@@ -1,7 +1,7 @@
 import type { Database } from './Database';
 
 export async function getPreference(database: Database, key: string): Promise<string | null> {
-  const row = await database.getFirst<{ value: string }>(
+  const row = await database.getFirstRow<{ value: string }>(
     'SELECT value FROM preferences WHERE key = ?',
     [key],
   );

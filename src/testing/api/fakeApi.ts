@@ -71,7 +71,7 @@ class FakeApi {
     return response;
   };
 
-  reset() {
+  resetState() {
     this.requests = [];
     this.handlers.clear();
     this.accountIdsByToken.clear();

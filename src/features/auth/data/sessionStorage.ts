@@ -29,7 +29,7 @@ export async function loadSession({
   if (!credentials) {
     return null;
   }
-  const account = await database.getFirst<Account>(
+  const account = await database.getFirstRow<Account>(
     `SELECT id, external_user_id AS externalUserId, display_name AS displayName, role,
        assembly_name AS assemblyName, linked_at AS linkedAt
      FROM accounts WHERE id = ?`,

@@ -33,7 +33,7 @@ beforeEach(() => {
 describe('signIn', () => {
   let authorizeQuery: URLSearchParams;
 
-  function redirectWith(parameters: Record<string, string>) {
+  function stubRedirect(parameters: Record<string, string>) {
     jest.mocked(openAuthSessionAsync).mockImplementation(async (url) => {
       authorizeQuery = new URLSearchParams(url.split('?')[1]);
       const query = new URLSearchParams({ state: authorizeQuery.get('state')!, ...parameters });
@@ -44,7 +44,7 @@ describe('signIn', () => {
   beforeEach(() => {
     const data = { token: SESSION.token, profile: MEMBER_ACCOUNT };
     fakeApi.overrideRoute(SESSION_ROUTE, () => ({ status: 200, data }));
-    redirectWith({ code: 'one-time-code' });
+    stubRedirect({ code: 'one-time-code' });
   });
 
   test('exchanges the code for a stored session', async () => {
@@ -74,13 +74,13 @@ describe('signIn', () => {
     ['access_denied', 'cancelled'],
     ['temporarily_unavailable', 'failed'],
   ])('reports the error %s as %s', async (error, expected) => {
-    redirectWith({ error });
+    stubRedirect({ error });
 
     expect(await signIn(storage, REDIRECT_URI)).toBe(expected);
   });
 
   test('does not redeem a code that comes with another state', async () => {
-    redirectWith({ code: 'one-time-code', state: 'other-state' });
+    stubRedirect({ code: 'one-time-code', state: 'other-state' });
 
     expect(await signIn(storage, REDIRECT_URI)).toBe('failed');
     expect(fakeApi.requests).toEqual([]);
@@ -107,7 +107,7 @@ describe('restoreSession', () => {
   test('clears a token that survived a reinstall', async () => {
     await restoreSession({ ...storage, database: createTestDatabase() });
 
-    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', expired: false });
+    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', isExpired: false });
     expect(await storage.tokenStore.loadCredentials()).toBeNull();
   });
 
@@ -116,7 +116,7 @@ describe('restoreSession', () => {
 
     await restoreSession(storage);
 
-    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', expired: false });
+    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', isExpired: false });
   });
 });
 
@@ -138,14 +138,14 @@ describe('while signed in', () => {
 
     await signOut(storage, SESSION.token);
 
-    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', expired: false });
+    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', isExpired: false });
     expect(await storage.tokenStore.loadCredentials()).toBeNull();
   });
 
   test('expireSession ends the session and marks it as expired', async () => {
     expireSession(storage, SESSION.token);
 
-    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', expired: true });
+    expect(useSessionStore.getState()).toEqual({ status: 'signedOut', isExpired: true });
     expect(await storage.tokenStore.loadCredentials()).toBeNull();
   });
 

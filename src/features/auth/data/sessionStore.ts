@@ -15,7 +15,7 @@ function setSessionState(state: SessionState): void {
 export async function restoreSession(storage: SessionStorage): Promise<void> {
   const session = await loadSession(storage).catch(() => null);
   setSessionState(
-    session ? { status: 'signedIn', ...session } : { status: 'signedOut', expired: false },
+    session ? { status: 'signedIn', ...session } : { status: 'signedOut', isExpired: false },
   );
 }
 
@@ -36,15 +36,15 @@ export async function signIn(storage: SessionStorage, redirectUri: string): Prom
 /** Works offline: a session that the server could not revoke expires there by itself. */
 export async function signOut({ tokenStore }: SessionStorage, token: string): Promise<void> {
   await tokenStore.clearCredentials();
-  setSessionState({ status: 'signedOut', expired: false });
+  setSessionState({ status: 'signedOut', isExpired: false });
   revokeSession(token).catch(() => undefined);
 }
 
-/** Handles a 401 for `token`. A late 401 for an earlier session leaves the current one alone. */
+/** Handles a 401 for `token`. A late 401 for an earlier session does not end the current one. */
 export function expireSession({ tokenStore }: SessionStorage, token: string): void {
   const state = useSessionStore.getState();
   if (state.status === 'signedIn' && state.token === token) {
-    setSessionState({ status: 'signedOut', expired: true });
+    setSessionState({ status: 'signedOut', isExpired: true });
     // A token that could not be cleared gets another 401 at the next launch.
     tokenStore.clearCredentials().catch(() => undefined);
   }

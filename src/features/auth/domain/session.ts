@@ -14,7 +14,7 @@ export interface Session {
 
 export type SessionState =
   | { status: 'restoring' }
-  | { status: 'signedOut'; expired: boolean }
+  | { status: 'signedOut'; isExpired: boolean }
   | ({ status: 'signedIn' } & Session);
 
 export type SignInResult = 'signedIn' | 'cancelled' | 'failed';

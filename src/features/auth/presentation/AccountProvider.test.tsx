@@ -25,22 +25,25 @@ test('a 401 expires the session and keeps the drafts', async () => {
 
   await renderAccountHook(account, useAccount);
 
-  expect(useSessionStore.getState()).toEqual({ status: 'signedOut', expired: true });
+  expect(useSessionStore.getState()).toEqual({ status: 'signedOut', isExpired: true });
   expect(await account.findReceipt(id)).toMatchObject({ status: 'draft' });
 });
 
 test.each([
   [true, undefined],
   [false, 'draft'],
-])('with discardUnsent %s, a draft is %s after sign-out', async (discardUnsent, expected) => {
-  const { id } = await account.addReceipt();
-  const { result } = await renderAccountHook(account, useSignOut);
+])(
+  'with shouldDiscardUnsent %s, a draft is %s after sign-out',
+  async (shouldDiscardUnsent, expected) => {
+    const { id } = await account.addReceipt();
+    const { result } = await renderAccountHook(account, useSignOut);
 
-  await act(() => result.current({ discardUnsent }));
+    await act(() => result.current({ shouldDiscardUnsent }));
 
-  expect(useSessionStore.getState().status).toBe('signedOut');
-  expect((await account.findReceipt(id))?.status).toBe(expected);
-});
+    expect(useSessionStore.getState().status).toBe('signedOut');
+    expect((await account.findReceipt(id))?.status).toBe(expected);
+  },
+);
 
 test("never renders the previous account's receipts after a switch", async () => {
   await account.addReceipt();

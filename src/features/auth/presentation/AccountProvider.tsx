@@ -17,8 +17,8 @@ import type { AccountServices } from './hooks/useAccount';
 import { expireSession, signOut } from '../data/sessionStore';
 import type { Session } from '../domain/session';
 
-/** Keeps the directory listing away from the launch and the first photo. */
-const ORPHAN_SWEEP_DELAY_MS = 30_000;
+/** Defers the directory listing until after the launch and the first photo. */
+const ORPHAN_DELETION_DELAY_MS = 30_000;
 
 interface AccountProviderProps {
   database: Database;
@@ -56,9 +56,9 @@ function createAccountServices(
     account,
     sync,
     commands,
-    async signOut({ discardUnsent }) {
-      if (discardUnsent) {
-        await commands.discardUnsent();
+    async signOut({ shouldDiscardUnsent }) {
+      if (shouldDiscardUnsent) {
+        await commands.discardUnsentReceipts();
       }
       await signOut(storage, token);
     },
@@ -84,7 +84,7 @@ function SessionScope({ database, session, children }: AccountProviderProps): Re
   useEffect(() => {
     const timer = setTimeout(
       () => deleteOrphanedImages(database, imageFiles).catch(console.warn),
-      ORPHAN_SWEEP_DELAY_MS,
+      ORPHAN_DELETION_DELAY_MS,
     );
     return () => clearTimeout(timer);
   }, [database, imageFiles]);

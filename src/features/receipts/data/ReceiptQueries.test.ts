@@ -157,7 +157,7 @@ test.each([
   ['listPage', () => listReceipts({}), []],
   ['getTotals', () => queries.getTotals(ALL_RECEIPTS), { count: 0, totalYen: 0 }],
   ['listPeriods', () => queries.listPeriods(ALL_RECEIPTS), []],
-  ['countByStatus', () => queries.countByStatus(['queued']), 0],
+  ['countReceipts', () => queries.countReceipts(['queued']), 0],
   ['listDuplicates', () => queries.listDuplicates({ id: 'new', ...RECEIPT_VALUES }), []],
   ['listPayees', () => queries.listPayees(''), []],
   ['listQueue', () => queries.listQueue(), []],

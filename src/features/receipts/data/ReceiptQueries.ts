@@ -3,7 +3,7 @@ import type { Database } from '@/infrastructure/database/Database';
 import { createFilterClauses, joinClauses } from './filterClause';
 import { parseReceiptRow, parseSummaryRow, SUMMARY_COLUMNS } from './receiptRow';
 import type { ReceiptRow, SummaryRow } from './receiptRow';
-import { groupByFiscalYear } from '../domain/period';
+import { groupMonthsByFiscalYear } from '../domain/period';
 import type { FiscalYearTotals, MonthTotals } from '../domain/period';
 import type { DraftValues, Receipt, ReceiptSummary } from '../domain/receipt';
 import type { ReceiptFilter, ReceiptTotals } from '../domain/receiptFilter';
@@ -29,7 +29,7 @@ export class ReceiptQueries {
   }
 
   async findReceipt(id: string): Promise<Receipt | null> {
-    const row = await this.database.getFirst<ReceiptRow>(
+    const row = await this.database.getFirstRow<ReceiptRow>(
       'SELECT * FROM receipts WHERE account_id = ? AND id = ?',
       [this.accountId, id],
     );
@@ -47,7 +47,7 @@ export class ReceiptQueries {
     const table =
       filter.status === 'unsent' ? 'receipts INDEXED BY receipts_by_status' : 'receipts';
     // The subquery sorts index entries, so only the rows of the page are read.
-    const rows = await this.database.getAll<SummaryRow>(
+    const rows = await this.database.getAllRows<SummaryRow>(
       `SELECT ${SUMMARY_COLUMNS} FROM receipts WHERE rowid IN (
          SELECT rowid FROM ${table} WHERE ${sql} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}
        ) ${NEWEST_FIRST}`,
@@ -58,7 +58,7 @@ export class ReceiptQueries {
 
   async getTotals(filter: ReceiptFilter): Promise<ReceiptTotals> {
     const { sql, params } = joinClauses(createFilterClauses(this.accountId, filter));
-    const [totals] = await this.database.getAll<ReceiptTotals>(
+    const [totals] = await this.database.getAllRows<ReceiptTotals>(
       `SELECT count(*) AS count, coalesce(sum(amount_yen), 0) AS totalYen
        FROM receipts WHERE ${sql}`,
       params,
@@ -70,18 +70,18 @@ export class ReceiptQueries {
   async listPeriods(filter: ReceiptFilter): Promise<FiscalYearTotals[]> {
     const clauses = createFilterClauses(this.accountId, { ...filter, period: null });
     const { sql, params } = joinClauses(clauses);
-    const months = await this.database.getAll<MonthTotals>(
+    const months = await this.database.getAllRows<MonthTotals>(
       `SELECT substr(receipt_date, 1, 7) AS month, count(*) AS count,
          coalesce(sum(amount_yen), 0) AS totalYen
        FROM receipts WHERE ${sql} AND month IS NOT NULL
        GROUP BY month ORDER BY month DESC`,
       params,
     );
-    return groupByFiscalYear(months);
+    return groupMonthsByFiscalYear(months);
   }
 
-  async countByStatus(statuses: ReceiptStatus[]): Promise<number> {
-    const [{ count }] = await this.database.getAll<{ count: number }>(
+  async countReceipts(statuses: ReceiptStatus[]): Promise<number> {
+    const [{ count }] = await this.database.getAllRows<{ count: number }>(
       `SELECT count(*) AS count FROM receipts
        WHERE account_id = ? AND status IN (SELECT value FROM json_each(?))`,
       [this.accountId, JSON.stringify(statuses)],
@@ -91,7 +91,7 @@ export class ReceiptQueries {
 
   /** Other receipts with the same date and amount; none while either value is `null`. */
   async listDuplicates(criteria: DuplicateCriteria): Promise<ReceiptSummary[]> {
-    const rows = await this.database.getAll<SummaryRow>(
+    const rows = await this.database.getAllRows<SummaryRow>(
       `SELECT ${SUMMARY_COLUMNS} FROM receipts INDEXED BY receipts_by_date
        WHERE account_id = ? AND receipt_date = ? AND amount_yen = ? AND id != ?
        ORDER BY created_at DESC`,
@@ -102,7 +102,7 @@ export class ReceiptQueries {
 
   /** Confirmed payees that contain `text`, most recently used first. */
   async listPayees(text: string): Promise<string[]> {
-    const rows = await this.database.getAll<{ payee: string }>(
+    const rows = await this.database.getAllRows<{ payee: string }>(
       `SELECT DISTINCT payee FROM receipts
        WHERE account_id = ? AND status != 'draft' AND instr(search_text, ?) > 0 AND payee != ?
        ORDER BY created_at DESC LIMIT ${MAX_PAYEE_SUGGESTIONS}`,
@@ -112,7 +112,7 @@ export class ReceiptQueries {
   }
 
   async findRememberedPayee(registrationNumber: string): Promise<string | null> {
-    const row = await this.database.getFirst<{ payee: string }>(
+    const row = await this.database.getFirstRow<{ payee: string }>(
       'SELECT payee FROM remembered_payees WHERE account_id = ? AND registration_number = ?',
       [this.accountId, registrationNumber],
     );
@@ -121,7 +121,7 @@ export class ReceiptQueries {
 
   /** Receipts without a backoff come first, in the order in which they were queued. */
   listQueue(): Promise<QueueEntry[]> {
-    return this.database.getAll<QueueEntry>(
+    return this.database.getAllRows<QueueEntry>(
       `SELECT id, next_attempt_at_ms AS nextAttemptAtMs FROM receipts
        WHERE account_id = ? AND status = 'queued' ORDER BY next_attempt_at_ms, updated_at, rowid`,
       [this.accountId],
@@ -129,7 +129,7 @@ export class ReceiptQueries {
   }
 
   async listNewestSentIds(limit: number): Promise<string[]> {
-    const rows = await this.database.getAll<{ id: string }>(
+    const rows = await this.database.getAllRows<{ id: string }>(
       `SELECT id FROM receipts WHERE account_id = ? AND status = 'sent'
        ORDER BY created_at DESC LIMIT ?`,
       [this.accountId, limit],
@@ -138,7 +138,7 @@ export class ReceiptQueries {
   }
 
   async findChangeCursor(): Promise<string | null> {
-    const row = await this.database.getFirst<{ cursor: string }>(
+    const row = await this.database.getFirstRow<{ cursor: string }>(
       'SELECT cursor FROM change_cursors WHERE account_id = ?',
       [this.accountId],
     );

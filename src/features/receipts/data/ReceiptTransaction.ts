@@ -40,7 +40,7 @@ export class ReceiptTransaction {
     return change;
   }
 
-  async updateByStatus(
+  async updateReceipts(
     statuses: ReceiptStatus[],
     update: (receipt: Receipt) => Receipt | null,
   ): Promise<void> {

@@ -4,14 +4,14 @@ import type { ImageFiles, ImageSource } from '@/infrastructure/device/imageFiles
 
 import type { ImageFileNames, ImageKind } from '../domain/receipt';
 
-/** Files whose row is not committed yet. The orphan sweep must not delete them. */
+/** Files whose row is not committed yet. `deleteOrphanedImages` must keep them. */
 const uncommittedFileNames = new Set<string>();
 
 export function getFileNames(images: Partial<ImageFileNames>): string[] {
   return Object.values(images).filter((fileName) => fileName !== null);
 }
 
-/** Never rejects: a file that could not be deleted is left for the next orphan sweep. */
+/** Never rejects: a file that could not be deleted is left for `deleteOrphanedImages`. */
 export async function deleteImageFiles(imageFiles: ImageFiles, fileNames: string[]): Promise<void> {
   await Promise.allSettled(fileNames.map((fileName) => imageFiles.deleteFile(fileName)));
 }
@@ -51,7 +51,7 @@ export async function deleteOrphanedImages(
 ): Promise<void> {
   const fileNames = await imageFiles.listFileNames();
   const candidates = fileNames.filter((fileName) => !uncommittedFileNames.has(fileName));
-  const orphans = await database.getAll<{ value: string }>(
+  const orphans = await database.getAllRows<{ value: string }>(
     `SELECT value FROM json_each(?)
      EXCEPT SELECT image.value FROM receipts, json_each(receipts.images_json) AS image`,
     [JSON.stringify(candidates)],

@@ -117,11 +117,11 @@ describe('confirmReceipt', () => {
   });
 });
 
-describe('discardUnsent', () => {
+describe('discardUnsentReceipts', () => {
   test.each(UNSENT_STATUSES)('removes a %s receipt with its files', async (status) => {
     const { id } = await account.addReceipt({ status });
 
-    await account.commands.discardUnsent();
+    await account.commands.discardUnsentReceipts();
 
     expect(await account.findReceipt(id)).toBeNull();
     expect(listFileContents()).toEqual([]);
@@ -132,7 +132,7 @@ describe('discardUnsent', () => {
     await account.commands.reopenReceipt(id);
     await account.commands.confirmReceipt(id, { ...RECEIPT_VALUES, amountYen: 2000 });
 
-    await account.commands.discardUnsent();
+    await account.commands.discardUnsentReceipts();
 
     expect(await account.findReceipt(id)).toMatchObject({ status: 'sent', ...RECEIPT_VALUES });
     expect(fakeApi.requests).toEqual([]);
@@ -142,7 +142,7 @@ describe('discardUnsent', () => {
     const staff = createTestAccount({ account: STAFF_ACCOUNT, database: account.database });
     const { id } = await staff.addReceipt();
 
-    await account.commands.discardUnsent();
+    await account.commands.discardUnsentReceipts();
 
     expect(await staff.findReceipt(id)).toMatchObject({ status: 'draft' });
   });

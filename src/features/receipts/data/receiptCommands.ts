@@ -6,7 +6,7 @@ import {
   resolveRevisionConflict,
 } from '@/features/sync/domain/conflictResolution';
 import type { ConflictChoice } from '@/features/sync/domain/conflictResolution';
-import { revertToRemote } from '@/features/sync/domain/mergeRemote';
+import { revertLocalEdits } from '@/features/sync/domain/mergeRemote';
 import { createId } from '@/infrastructure/device/createId';
 import type { ImageSource } from '@/infrastructure/device/imageFiles';
 
@@ -18,11 +18,11 @@ import {
   applyAutoRead,
   applyCrop,
   applyFieldEdit,
-  markConfirmed,
-  markReopened,
-  markRetried,
+  markReceiptConfirmed,
+  markReceiptReopened,
+  markReceiptRetried,
 } from '../domain/receiptEdits';
-import type { AutoReadResult, FieldEdit } from '../domain/receiptEdits';
+import type { AutoReadEdits, FieldEdit } from '../domain/receiptEdits';
 import { UNSENT_STATUSES } from '../domain/receiptStatus';
 
 interface CropInput {
@@ -43,7 +43,7 @@ export interface ReceiptCommands {
   createDraft(input: DraftInput): Promise<string>;
   replaceCrop(id: string, input: CropInput): Promise<void>;
   saveField(id: string, edit: FieldEdit): Promise<void>;
-  saveAutoRead(id: string, result: AutoReadResult): Promise<void>;
+  saveAutoRead(id: string, result: AutoReadEdits): Promise<void>;
   confirmReceipt(id: string, values: ReceiptValues): Promise<void>;
   retryReceipt(id: string): Promise<void>;
   /** "Edit and resend": turns a sent receipt into a draft. */
@@ -56,7 +56,7 @@ export interface ReceiptCommands {
   /** Removes an imported receipt from this device only. */
   deleteLocalCopy(id: string): Promise<void>;
   /** Drops unsent receipts and unsent edits, on this device only. */
-  discardUnsent(): Promise<void>;
+  discardUnsentReceipts(): Promise<void>;
 }
 
 function requireReceipt(id: string, receipt: Receipt | null): Receipt {
@@ -105,16 +105,16 @@ export function createReceiptCommands(context: SyncContext): ReceiptCommands {
     confirmReceipt: (id, values) =>
       store.runTransaction(async (transaction) => {
         const { current } = await transaction.writeReceipt(id, (receipt) =>
-          markConfirmed(requireReceipt(id, receipt), values, createId()),
+          markReceiptConfirmed(requireReceipt(id, receipt), values, createId()),
         );
         if (current?.registrationNumber) {
           await transaction.rememberPayee(current.registrationNumber, values.payee);
         }
       }),
 
-    retryReceipt: (id) => updateReceipt(id, markRetried),
+    retryReceipt: (id) => updateReceipt(id, markReceiptRetried),
 
-    reopenReceipt: (id) => updateReceipt(id, markReopened),
+    reopenReceipt: (id) => updateReceipt(id, markReceiptReopened),
 
     resolveConflict: (id, choice) =>
       updateReceipt(id, (receipt) => resolveRevisionConflict(receipt, choice)),
@@ -134,9 +134,9 @@ export function createReceiptCommands(context: SyncContext): ReceiptCommands {
 
     deleteLocalCopy: (id) => deleteLocalCopy(store, id),
 
-    discardUnsent: () =>
+    discardUnsentReceipts: () =>
       store.runTransaction((transaction) =>
-        transaction.updateByStatus(UNSENT_STATUSES, revertToRemote),
+        transaction.updateReceipts(UNSENT_STATUSES, revertLocalEdits),
       ),
   };
 }

@@ -28,7 +28,7 @@ export function getDateBounds(period: Period): [string, string] {
 }
 
 /** Keeps the order of `months`. */
-export function groupByFiscalYear(months: MonthTotals[]): FiscalYearTotals[] {
+export function groupMonthsByFiscalYear(months: MonthTotals[]): FiscalYearTotals[] {
   const fiscalYears = new Set(months.map(({ month }) => getFiscalYear(month)));
   return [...fiscalYears].map((fiscalYear) => {
     const yearMonths = months.filter(({ month }) => getFiscalYear(month) === fiscalYear);

@@ -27,7 +27,7 @@ describe('applyFieldEdit', () => {
     expect(receipt).toMatchObject({ status: 'draft', errorCode: null });
   });
 
-  test('leaves a failed receipt alone when the value is the same', () => {
+  test('returns a failed receipt unchanged when the value is the same', () => {
     const receipt = buildReceipt({ status: 'failed' });
 
     expect(applyFieldEdit(receipt, createTypedEdit('1,280', 1280))).toBe(receipt);

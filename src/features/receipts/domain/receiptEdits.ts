@@ -13,7 +13,7 @@ export type FieldEdit = (
   fieldRead: FieldRead | null;
 };
 
-export interface AutoReadResult {
+export interface AutoReadEdits {
   edits: FieldEdit[];
   registrationNumber: string | null;
 }
@@ -21,7 +21,7 @@ export interface AutoReadResult {
 const VALUE_KEYS = { amount: 'amountYen', date: 'receiptDate', payee: 'payee' } as const;
 
 /** A changed receipt becomes a draft, so that Retry never sends values that nobody confirmed. */
-function markEdited(receipt: Receipt): Receipt {
+function markReceiptEdited(receipt: Receipt): Receipt {
   return { ...receipt, status: getNextStatus(receipt.status, 'edit'), errorCode: null };
 }
 
@@ -32,7 +32,7 @@ export function applyFieldEdit(receipt: Receipt, edit: FieldEdit): Receipt {
   }
   const otherReads = receipt.fieldReads.filter(({ field }) => field !== edit.field);
   return {
-    ...markEdited(receipt),
+    ...markReceiptEdited(receipt),
     [valueKey]: edit.value,
     typedTexts: { ...receipt.typedTexts, [edit.field]: edit.typedText ?? undefined },
     fieldReads: edit.fieldRead ? [...otherReads, edit.fieldRead] : otherReads,
@@ -40,18 +40,18 @@ export function applyFieldEdit(receipt: Receipt, edit: FieldEdit): Receipt {
 }
 
 /** A read may fill an empty row, or restore the region of an equal value after a re-crop. */
-function acceptsAutoRead(receipt: Receipt, { field, value }: FieldEdit): boolean {
+function canApplyAutoRead(receipt: Receipt, { field, value }: FieldEdit): boolean {
   const storedValue = receipt[VALUE_KEYS[field]];
   return !receipt.typedTexts[field] && (storedValue === null || storedValue === value);
 }
 
 /** A late result never replaces what the user typed. */
-export function applyAutoRead(receipt: Receipt, result: AutoReadResult): Receipt {
+export function applyAutoRead(receipt: Receipt, result: AutoReadEdits): Receipt {
   if (!isEditable(receipt)) {
     return receipt;
   }
   const filledReceipt = result.edits
-    .filter((edit) => acceptsAutoRead(receipt, edit))
+    .filter((edit) => canApplyAutoRead(receipt, edit))
     .reduce(applyFieldEdit, receipt);
   return { ...filledReceipt, hasAutoRead: true, registrationNumber: result.registrationNumber };
 }
@@ -63,7 +63,7 @@ export function applyCrop(
   images: Partial<ImageFileNames>,
 ): Receipt {
   return {
-    ...markEdited(receipt),
+    ...markReceiptEdited(receipt),
     corners,
     images: { ...receipt.images, ...images },
     remoteImageId: null,
@@ -82,7 +82,7 @@ function enqueueReceipt(receipt: Receipt, event: 'confirm' | 'retry'): Receipt {
   };
 }
 
-export function markConfirmed(
+export function markReceiptConfirmed(
   receipt: Receipt,
   { amountYen, receiptDate, payee }: ReceiptValues,
   mutationId: string,
@@ -98,10 +98,10 @@ export function markConfirmed(
 }
 
 /** Keeps the mutation id, so that the server recognises a mutation that it has already applied. */
-export function markRetried(receipt: Receipt): Receipt {
+export function markReceiptRetried(receipt: Receipt): Receipt {
   return enqueueReceipt(receipt, 'retry');
 }
 
-export function markReopened(receipt: Receipt): Receipt {
+export function markReceiptReopened(receipt: Receipt): Receipt {
   return { ...receipt, status: getNextStatus(receipt.status, 'reopen') };
 }

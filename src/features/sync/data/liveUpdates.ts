@@ -22,7 +22,7 @@ export function startLiveUpdates(context: SyncContext, token: string): () => voi
     forceNew: true,
   });
 
-  function pullSilently(): void {
+  function pullChangesSilently(): void {
     // The next event, or the refresh on focus, repeats a pull that failed.
     pullChanges(context).catch(() => undefined);
   }
@@ -33,13 +33,13 @@ export function startLiveUpdates(context: SyncContext, token: string): () => voi
     } else if (!socket.active) {
       socket.connect();
       // Some office networks block WebSocket, so this pull does not wait for the connection.
-      pullSilently();
+      pullChangesSilently();
     }
   }
 
   // Events are not replayed, so each connection starts with a pull.
-  socket.on('connect', pullSilently);
-  socket.on(STATUS_EVENT, pullSilently);
+  socket.on('connect', pullChangesSilently);
+  socket.on(STATUS_EVENT, pullChangesSilently);
   const appStateSubscription = AppState.addEventListener('change', updateConnection);
   const unsubscribeFromNetwork = subscribeToNetwork(updateConnection);
   updateConnection();

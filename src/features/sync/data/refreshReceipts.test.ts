@@ -13,12 +13,12 @@ beforeEach(() => {
   account = createTestAccount();
 });
 
-async function refreshAndFind(id: string) {
+async function findReceiptAfterRefresh(id: string) {
   await refreshReceipts(account.sync);
   return account.findReceipt(id);
 }
 
-async function reopenWithAmount(value: number) {
+async function reopenReceiptWithAmount(value: number) {
   const { id } = await account.addReceipt({ status: 'sent' });
   await account.commands.reopenReceipt(id);
   await account.commands.saveField(id, {
@@ -33,7 +33,7 @@ async function reopenWithAmount(value: number) {
 test.each(['sent', 'imported'] as const)('adds a %s receipt of another device', async (status) => {
   const { id, createdAt } = account.addRemoteReceipt({ status });
 
-  expect(await refreshAndFind(id)).toMatchObject({ ...RECEIPT_VALUES, status, createdAt });
+  expect(await findReceiptAfterRefresh(id)).toMatchObject({ ...RECEIPT_VALUES, status, createdAt });
 });
 
 test('reads every page of the feed', async () => {
@@ -67,7 +67,7 @@ test('locks a receipt that only the status poll reports as imported', async () =
   const data = { statuses: { [id]: 'imported' } };
   fakeApi.overrideRoute('GET /receipts/status', () => ({ status: 200, data }));
 
-  expect(await refreshAndFind(id)).toMatchObject({ status: 'imported' });
+  expect(await findReceiptAfterRefresh(id)).toMatchObject({ status: 'imported' });
 });
 
 test('sends a receipt again that the server lost in a restore from a backup', async () => {
@@ -94,62 +94,65 @@ test('follows an edit on another device', async () => {
   const { id } = await account.addReceipt({ status: 'sent' });
   account.server.editReceipt(id, { amountYen: 3000 });
 
-  expect(await refreshAndFind(id)).toMatchObject({ status: 'sent', amountYen: 3000 });
+  expect(await findReceiptAfterRefresh(id)).toMatchObject({ status: 'sent', amountYen: 3000 });
 });
 
 test('drops the local images after a re-crop on another device', async () => {
   const { id } = await account.addReceipt({ status: 'sent' });
   account.server.editReceipt(id, { imageId: 'other-image' });
 
-  expect(await refreshAndFind(id)).toMatchObject({ images: NO_IMAGES });
+  expect(await findReceiptAfterRefresh(id)).toMatchObject({ images: NO_IMAGES });
 });
 
 test('follows a deletion on another device', async () => {
   const { id } = await account.addReceipt({ status: 'sent' });
   account.server.deleteReceipt(id);
 
-  expect(await refreshAndFind(id)).toBeNull();
+  expect(await findReceiptAfterRefresh(id)).toBeNull();
 });
 
 test('keeps an unsent edit when another device edits the receipt', async () => {
-  const id = await reopenWithAmount(2000);
+  const id = await reopenReceiptWithAmount(2000);
   account.server.editReceipt(id, { amountYen: 3000 });
 
-  expect(await refreshAndFind(id)).toMatchObject({ status: 'draft', amountYen: 2000 });
+  expect(await findReceiptAfterRefresh(id)).toMatchObject({ status: 'draft', amountYen: 2000 });
 });
 
 test('keeps an unsent edit when another device deletes the receipt', async () => {
-  const id = await reopenWithAmount(2000);
+  const id = await reopenReceiptWithAmount(2000);
   account.server.deleteReceipt(id);
 
-  expect(await refreshAndFind(id)).toMatchObject({ status: 'draft', amountYen: 2000 });
+  expect(await findReceiptAfterRefresh(id)).toMatchObject({ status: 'draft', amountYen: 2000 });
 });
 
 test('replaces a revision conflict when the other version is deleted', async () => {
   const { id } = await account.addReceipt({ status: 'failed', errorCode: 'revision_conflict' });
   account.server.deleteReceipt(id);
 
-  expect(await refreshAndFind(id)).toMatchObject({ errorCode: 'receipt_deleted' });
+  expect(await findReceiptAfterRefresh(id)).toMatchObject({ errorCode: 'receipt_deleted' });
 });
 
 test('reports a re-crop that the import did not include', async () => {
-  const id = await reopenWithAmount(RECEIPT_VALUES.amountYen);
+  const id = await reopenReceiptWithAmount(RECEIPT_VALUES.amountYen);
   await account.commands.replaceCrop(id, buildDraftInput());
   account.server.importReceipt(id);
 
-  expect((await refreshAndFind(id))?.unappliedEdits).toEqual({ isRecropped: true });
+  expect((await findReceiptAfterRefresh(id))?.unappliedEdits).toEqual({ isRecropped: true });
 });
 
 test('reports no unapplied edit for a reopened receipt without changes', async () => {
-  const id = await reopenWithAmount(RECEIPT_VALUES.amountYen);
+  const id = await reopenReceiptWithAmount(RECEIPT_VALUES.amountYen);
   account.server.importReceipt(id);
 
-  expect(await refreshAndFind(id)).toMatchObject({ status: 'imported', unappliedEdits: null });
+  expect(await findReceiptAfterRefresh(id)).toMatchObject({
+    status: 'imported',
+    unappliedEdits: null,
+  });
 });
 
 test('does not restore an imported receipt whose local copy was deleted', async () => {
   const { id } = await account.addReceipt({ status: 'imported' });
   await account.commands.deleteLocalCopy(id);
 
-  expect(await refreshAndFind(id)).toBeNull();
+  expect(await findReceiptAfterRefresh(id)).toBeNull();
 });

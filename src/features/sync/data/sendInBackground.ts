@@ -21,8 +21,8 @@ export async function sendInBackground(
   const { account, token } = session;
   const context = createSyncContext({ database, imageFiles, accountId: account.id, token });
   const delayMs = await processUploadQueue(context, signal);
-  // A request that was in flight when iOS suspended the app fails as this task wakes it, so the
-  // first retry belongs to this run. Later retries wait for the next run and a better network.
+  // A request that was in flight when iOS suspended the app fails when this task resumes it, so the
+  // first retry belongs to this run. Later retries wait for the next run.
   if (delayMs !== null && delayMs <= RETRY_DELAYS_MS[0]) {
     await new Promise((resolve) => setTimeout(resolve, RETRY_DELAYS_MS[0]));
     await processUploadQueue(context, signal);

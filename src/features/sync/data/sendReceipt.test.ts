@@ -78,14 +78,16 @@ test('uploads the image again when the server no longer has it', async () => {
 });
 
 test('fails only the receipt whose image file is missing', async () => {
-  const damaged = await account.addReceipt({ status: 'queued' });
-  const intact = await account.addReceipt({ status: 'queued' });
-  account.imageFiles.files.delete(damaged.images.upload!);
+  const receiptWithoutImage = await account.addReceipt({ status: 'queued' });
+  const receiptWithImage = await account.addReceipt({ status: 'queued' });
+  account.imageFiles.files.delete(receiptWithoutImage.images.upload!);
 
   await account.processQueue();
 
-  expect(await account.findReceipt(damaged.id)).toMatchObject({ errorCode: 'image_missing' });
-  expect(await account.findReceipt(intact.id)).toMatchObject({ status: 'sent' });
+  expect(await account.findReceipt(receiptWithoutImage.id)).toMatchObject({
+    errorCode: 'image_missing',
+  });
+  expect(await account.findReceipt(receiptWithImage.id)).toMatchObject({ status: 'sent' });
 });
 
 test('sends no record for a receipt that is deleted during its image upload', async () => {

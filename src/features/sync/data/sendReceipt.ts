@@ -6,7 +6,7 @@ import { isOnline } from '@/infrastructure/api/network';
 
 import type { SyncContext } from './syncContext';
 import { mergeRemoteReceipt } from '../domain/mergeRemote';
-import { applyPutReply, applySendFailure, markSending } from '../domain/sendAttempt';
+import { applyPutReply, applySendFailure, markReceiptSending } from '../domain/sendAttempt';
 
 /** Resolves to `null` if the user has deleted or discarded the receipt during the attempt. */
 async function updateSendingReceipt(
@@ -81,7 +81,7 @@ export async function sendReceipt(
   signal: AbortSignal,
 ): Promise<void> {
   const receipt = await context.store.updateReceipt(id, (current) =>
-    current.status === 'queued' ? markSending(current) : current,
+    current.status === 'queued' ? markReceiptSending(current) : current,
   );
   if (receipt?.status !== 'sending') {
     return;

@@ -14,15 +14,15 @@ const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 150);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const MAX_STEP_COUNT = 100;
 const TIMEOUT_PER_SEQUENCE_MS = 2_000;
-const DRAIN_DURATION_MS = 120_000;
+const SYNC_DURATION_MS = 120_000;
 
 const ACTIONS = { ...USER_ACTIONS, ...ENVIRONMENT_ACTIONS };
 type ActionName = keyof typeof ACTIONS;
 
 /** The other actions have weight 1. These weights make conflicts between the devices common. */
 const WEIGHTS: Partial<Record<ActionName, number>> = {
-  captureAndConfirm: 2,
-  editAndConfirm: 6,
+  captureAndConfirmReceipt: 2,
+  editAndConfirmReceipt: 6,
   injectFaults: 3,
   refreshReceipts: 3,
   resolveConflict: 3,
@@ -59,9 +59,9 @@ const commandArbitrary = fc
 
 async function synchronizeAccount({ devices }: SyncSystem, accountId: string) {
   devices.forEach((device) => device.signIn(accountId));
-  await advanceTime(DRAIN_DURATION_MS);
+  await advanceTime(SYNC_DURATION_MS);
   const refreshes = devices.map((device) => refreshReceipts(device.sync));
-  await Promise.all([...refreshes, advanceTime(DRAIN_DURATION_MS)]);
+  await Promise.all([...refreshes, advanceTime(SYNC_DURATION_MS)]);
 }
 
 async function runSequence(commands: Iterable<fc.AsyncCommand<SyncModel, SyncSystem>>) {

@@ -3,7 +3,11 @@ import { isOnline, subscribeToNetwork } from '@/infrastructure/api/network';
 
 import { sendReceipt } from './sendReceipt';
 import type { SyncContext } from './syncContext';
-import { getRemainingDelayMs, markRequeued, MAX_RETRY_DELAY_MS } from '../domain/sendAttempt';
+import {
+  getRemainingDelayMs,
+  markReceiptRequeued,
+  MAX_RETRY_DELAY_MS,
+} from '../domain/sendAttempt';
 
 /** Resolves to the delay until the next receipt is due, or to `null` if the queue is empty. */
 async function sendNextReceipt(context: SyncContext, signal: AbortSignal): Promise<number | null> {
@@ -27,7 +31,9 @@ export async function processUploadQueue(
   const { store, syncMutex } = context;
   // No attempt runs while this holds the mutex, so a `sending` row is from an interrupted one.
   await syncMutex.runExclusive(() =>
-    store.runTransaction((transaction) => transaction.updateByStatus(['sending'], markRequeued)),
+    store.runTransaction((transaction) =>
+      transaction.updateReceipts(['sending'], markReceiptRequeued),
+    ),
   );
   while (isOnline() && !signal.aborted) {
     const delayMs = await syncMutex.runExclusive(() => sendNextReceipt(context, signal));

@@ -1,9 +1,9 @@
 import { AppError } from '@/common/appError';
 import type { ErrorCode } from '@/common/appError';
 import type { Receipt } from '@/features/receipts/domain/receipt';
-import { markRetried } from '@/features/receipts/domain/receiptEdits';
+import { markReceiptRetried } from '@/features/receipts/domain/receiptEdits';
 
-import { revertToRemote } from './mergeRemote';
+import { revertLocalEdits } from './mergeRemote';
 
 export type ConflictChoice = 'local' | 'remote';
 
@@ -20,17 +20,17 @@ function assertErrorCode(receipt: Receipt, expectedCode: ErrorCode): void {
 export function resolveRevisionConflict(receipt: Receipt, choice: ConflictChoice): Receipt | null {
   assertErrorCode(receipt, 'revision_conflict');
   if (choice === 'remote') {
-    return revertToRemote(receipt);
+    return revertLocalEdits(receipt);
   }
   const baseRevision = receipt.remote?.revision ?? receipt.baseRevision;
-  return { ...markRetried(receipt), baseRevision };
+  return { ...markReceiptRetried(receipt), baseRevision };
 }
 
 /** The server keeps a tombstone for the deleted id, so the receipt is queued under `newId`. */
 export function copyAsNewReceipt(receipt: Receipt, newId: string): Receipt {
   assertErrorCode(receipt, 'receipt_deleted');
   return {
-    ...markRetried(receipt),
+    ...markReceiptRetried(receipt),
     id: newId,
     sentAt: null,
     remote: null,

@@ -24,7 +24,7 @@ function copyRemoteContent(local: Receipt, remote: RemoteReceipt): Receipt {
   };
 }
 
-function createFromRemote(remote: RemoteReceipt): Receipt {
+function createReceiptFromRemote(remote: RemoteReceipt): Receipt {
   const { id, createdAt, corners, status } = remote;
   const emptyReceipt = createEmptyDraft({ id, createdAt, corners, images: NO_IMAGES });
   return { ...copyRemoteContent(emptyReceipt, remote), status };
@@ -51,7 +51,7 @@ function keepLocalEdits(local: Receipt, remote: RemoteReceipt): Receipt {
 }
 
 /** Locks the receipt and releases the two large images, which only editing needs. */
-function markImported(receipt: Receipt): Receipt {
+function markReceiptImported(receipt: Receipt): Receipt {
   return {
     ...receipt,
     status: getNextStatus(receipt.status, 'import'),
@@ -62,13 +62,13 @@ function markImported(receipt: Receipt): Receipt {
 /** Applies a server record, whether it came from the changes feed or from the reply to a `PUT`. */
 export function mergeRemoteReceipt(local: Receipt | null, remote: RemoteReceipt): Receipt {
   if (!local) {
-    return createFromRemote(remote);
+    return createReceiptFromRemote(remote);
   }
   if (remote.status === 'imported') {
     const unappliedEdits = isUnsent(local.status)
       ? findUnappliedEdits(local, remote)
       : local.unappliedEdits;
-    return markImported({ ...copyRemoteContent(local, remote), unappliedEdits });
+    return markReceiptImported({ ...copyRemoteContent(local, remote), unappliedEdits });
   }
   if (local.status === 'imported') {
     return local;
@@ -92,7 +92,7 @@ export function mergeRemoteStatus(local: Receipt, status?: RemoteReceipt['status
     return local;
   }
   if (status === 'imported') {
-    return markImported(local);
+    return markReceiptImported(local);
   }
   return {
     ...local,
@@ -114,7 +114,7 @@ export function mergeRemoteDeletion(local: Receipt | null): Receipt | null {
 }
 
 /** Returns the receipt as the server has it, or `null` if no server record is known. */
-export function revertToRemote(local: Receipt): Receipt | null {
+export function revertLocalEdits(local: Receipt): Receipt | null {
   const status = getNextStatus(local.status, 'revert');
   return local.remote && { ...copyRemoteContent(local, local.remote), status };
 }

@@ -7,18 +7,18 @@ import { mergeRemoteReceipt } from './mergeRemote';
 export const RETRY_DELAYS_MS = [2_000, 8_000, 30_000];
 export const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
-/** These end an attempt without using up a retry. */
+/** These end an attempt without incrementing `retryCount`. */
 const INTERRUPTION_CODES: ErrorCode[] = ['offline', 'cancelled', 'unauthorized'];
 
-export function markSending(receipt: Receipt): Receipt {
+export function markReceiptSending(receipt: Receipt): Receipt {
   return { ...receipt, status: getNextStatus(receipt.status, 'send') };
 }
 
-export function markRequeued(receipt: Receipt): Receipt {
+export function markReceiptRequeued(receipt: Receipt): Receipt {
   return { ...receipt, status: getNextStatus(receipt.status, 'requeue') };
 }
 
-function markFailed(receipt: Receipt, errorCode: ErrorCode): Receipt {
+function markReceiptFailed(receipt: Receipt, errorCode: ErrorCode): Receipt {
   return { ...receipt, status: getNextStatus(receipt.status, 'fail'), errorCode };
 }
 
@@ -30,21 +30,21 @@ export function applyPutReply(receipt: Receipt, remote: RemoteReceipt): Receipt 
   }
   // The merge advances `baseRevision` only past an earlier mutation of this device.
   const isRebased = merged.baseRevision !== receipt.baseRevision;
-  return isRebased ? markRequeued(merged) : markFailed(merged, 'revision_conflict');
+  return isRebased ? markReceiptRequeued(merged) : markReceiptFailed(merged, 'revision_conflict');
 }
 
 export function applySendFailure(receipt: Receipt, errorCode: ErrorCode, nowMs: number): Receipt {
   if (INTERRUPTION_CODES.includes(errorCode)) {
-    return markRequeued(receipt);
+    return markReceiptRequeued(receipt);
   }
   if (errorCode === 'receipt_deleted') {
-    return markFailed({ ...receipt, remote: null }, errorCode);
+    return markReceiptFailed({ ...receipt, remote: null }, errorCode);
   }
   if (errorCode === 'image_missing' || receipt.retryCount >= RETRY_DELAYS_MS.length) {
-    return markFailed(receipt, errorCode);
+    return markReceiptFailed(receipt, errorCode);
   }
   return {
-    ...markRequeued(receipt),
+    ...markReceiptRequeued(receipt),
     retryCount: receipt.retryCount + 1,
     nextAttemptAtMs: nowMs + RETRY_DELAYS_MS[receipt.retryCount],
   };

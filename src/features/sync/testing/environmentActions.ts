@@ -3,13 +3,13 @@ import { fakeApi } from '@/testing/api/fakeApi';
 import { setOnline } from '@/testing/network';
 
 import { advanceTime, FAULTS, LATENCY_MS } from './SimulatedNetwork';
-import { runInBackground, selectItem } from './userActions';
+import { ignoreRejection, selectItem } from './userActions';
 import type { Step } from './userActions';
 import { refreshReceipts } from '../data/refreshReceipts';
 
 export const ENVIRONMENT_ACTIONS = {
   refreshReceipts({ system }: Step) {
-    system.devices.forEach((device) => runInBackground(refreshReceipts(device.sync)));
+    system.devices.forEach((device) => ignoreRejection(refreshReceipts(device.sync)));
   },
   importReceipt({ device, index }: Step) {
     const server = fakeApi.getServer(device.accountId);
@@ -37,7 +37,7 @@ export const ENVIRONMENT_ACTIONS = {
       .filter((id) => !referencedIds.includes(id))
       .forEach((id) => images.delete(id));
   },
-  async killAndRestart({ device, index }: Step) {
+  async killAndRestartProcess({ device, index }: Step) {
     device.scheduleKill(index % 25);
     await advanceTime(4 * LATENCY_MS);
     device.killProcess();

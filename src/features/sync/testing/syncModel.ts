@@ -22,7 +22,7 @@ export interface Version {
   replacedAmounts: number[];
 }
 
-/** The users' intentions. It knows nothing of statuses, revisions or mutation ids. */
+/** The users' intentions. It has no statuses, revisions or mutation ids. */
 export interface SyncModel {
   versions: Map<number, Version>;
   deletionRequestIds: Set<string>;
@@ -60,7 +60,7 @@ export function createSystem(): SyncSystem {
   const network = new SimulatedNetwork();
   const serverWrites: ServerWrite[] = [];
   setOnline(true);
-  fakeApi.reset();
+  fakeApi.resetState();
   fakeApi.overrideRoute('*', network.handleRequest);
   for (const accountId of ACCOUNT_IDS) {
     const server = fakeApi.getServer(accountId);

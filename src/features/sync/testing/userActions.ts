@@ -107,18 +107,18 @@ function switchAccount({ device, index }: Step) {
 }
 
 /** Leaves a request in flight while later steps run. Network faults make it reject. */
-export function runInBackground(request: Promise<unknown>) {
+export function ignoreRejection(request: Promise<unknown>) {
   request.catch(() => {});
 }
 
 export const USER_ACTIONS = {
   captureReceipt,
-  async captureAndConfirm(step: Step) {
+  async captureAndConfirmReceipt(step: Step) {
     const draft = await captureReceipt(step);
     await confirmVersion(step, draft, draft.version);
   },
   editReceipt: createReceiptAction(canEdit, editReceipt),
-  editAndConfirm: createReceiptAction(canEdit, async (step, receipt, version) =>
+  editAndConfirmReceipt: createReceiptAction(canEdit, async (step, receipt, version) =>
     confirmVersion(step, receipt, await editReceipt(step, receipt, version)),
   ),
   confirmReceipt: createReceiptAction(isEditable, confirmVersion),
@@ -129,7 +129,7 @@ export const USER_ACTIONS = {
   resolveConflict: createReceiptAction(hasConflict, resolveConflict),
   viewImage: createReceiptAction(
     ({ images }) => images.upload === null,
-    ({ device }, { id }) => runInBackground(restoreImage(device.sync, id, 'upload')),
+    ({ device }, { id }) => ignoreRejection(restoreImage(device.sync, id, 'upload')),
   ),
   deleteReceipt: createReceiptAction(
     ({ status }) => status !== 'imported',
@@ -137,7 +137,7 @@ export const USER_ACTIONS = {
       model.deletionRequestIds.add(id);
       version.isWithdrawn ||= version.device === device;
       device.deletingIds.add(id);
-      runInBackground(
+      ignoreRejection(
         device.commands
           .deleteReceipt(id)
           .then(() => model.completedDeletionIds.add(id))
@@ -156,11 +156,11 @@ export const USER_ACTIONS = {
     },
   ),
   switchAccount,
-  async discardAndSwitchAccount(step: Step) {
+  async discardReceiptsAndSwitchAccount(step: Step) {
     for (const { status, amountYen } of step.device.listReceipts()) {
       step.model.versions.get(amountYen!)!.isWithdrawn ||= isUnsent(status);
     }
-    await step.device.commands.discardUnsent();
+    await step.device.commands.discardUnsentReceipts();
     switchAccount(step);
   },
 };

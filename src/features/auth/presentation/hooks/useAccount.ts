@@ -10,8 +10,8 @@ export interface AccountServices {
   account: Account;
   sync: SyncContext;
   commands: ReceiptCommands;
-  /** Without `discardUnsent`, unsent receipts stay on the device for the next sign-in. */
-  signOut: (options: { discardUnsent: boolean }) => Promise<void>;
+  /** Without `shouldDiscardUnsent`, unsent receipts stay on the device for the next sign-in. */
+  signOut: (options: { shouldDiscardUnsent: boolean }) => Promise<void>;
 }
 
 export const AccountContext = createContext<AccountServices | null>(null);

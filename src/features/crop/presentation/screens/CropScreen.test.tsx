@@ -117,7 +117,7 @@ describe('Use', () => {
     const { account } = await renderDetectedCrop();
     fireEvent.press(getButton('Use'));
     await saveDraft(account);
-    expect(await account.sync.queries.countByStatus(['draft'])).toBe(1);
+    expect(await account.sync.queries.countReceipts(['draft'])).toBe(1);
   });
 
   it('ignores Back while flattening', async () => {

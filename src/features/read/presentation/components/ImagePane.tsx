@@ -36,7 +36,7 @@ export function ImagePane({ image, editor, onMenuPress }: ImagePaneProps): React
       {image.status === 'unavailable' && (
         <View style={styles.placeholder}>
           <AppText style={styles.message}>{getErrorCodeMessage(image.errorCode, t)}</AppText>
-          <Button variant="link" label={t('common.retry')} onPress={image.retry} />
+          <Button variant="link" label={t('common.retry')} onPress={image.reloadImage} />
         </View>
       )}
     </ThemeProvider>

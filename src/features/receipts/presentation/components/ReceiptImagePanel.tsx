@@ -44,7 +44,7 @@ function PanelContent({ receipt }: ReceiptImagePanelProps): ReactNode {
         <AppText variant="label" color="secondaryText" style={styles.text}>
           {getErrorCodeMessage(image.errorCode, t)}
         </AppText>
-        <Button variant="link" label={t('common.retry')} onPress={image.retry} />
+        <Button variant="link" label={t('common.retry')} onPress={image.reloadImage} />
       </View>
     );
   }

@@ -38,7 +38,7 @@ export function ReceiptList({ filter, header, emptyState }: ReceiptListProps): R
   const { colors } = useTheme();
   const paddingBottom = useTabBarInset();
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useReceiptList(filter);
-  const { refresh, isRefreshing } = useReceiptRefresh();
+  const { refreshList, isRefreshing } = useReceiptRefresh();
   const listRef = useRef<FlashListRef<ReceiptSummary>>(null);
   const [rowCountAtEnd, setRowCountAtEnd] = useState(0);
   const needsNextPage = hasNextPage && rowCountAtEnd === data?.length && !error;
@@ -55,7 +55,7 @@ export function ReceiptList({ filter, header, emptyState }: ReceiptListProps): R
   }, [needsNextPage, isFetching, fetchNextPage]);
 
   function handleRefresh(): void {
-    refresh().catch((refreshError) => {
+    refreshList().catch((refreshError) => {
       const message = t('receipts.refreshFailed', { reason: getErrorMessage(refreshError, t) });
       showToast({ variant: 'error', message });
     });

@@ -10,7 +10,7 @@ import type { ImageKind, ReceiptSummary } from '../../domain/receipt';
 export type ReceiptImageState =
   | { status: 'loading' | 'downloading' }
   | { status: 'ready'; uri: string }
-  | { status: 'unavailable'; errorCode: ErrorCode; retry: () => void };
+  | { status: 'unavailable'; errorCode: ErrorCode; reloadImage: () => void };
 
 /** Downloads the image if this device lacks it, and tries again when the connection returns. */
 export function useReceiptImage(receipt: ReceiptSummary, kind: ImageKind): ReceiptImageState {
@@ -40,6 +40,6 @@ export function useReceiptImage(receipt: ReceiptSummary, kind: ImageKind): Recei
   return {
     status: 'unavailable',
     errorCode: restoreQuery.isError ? getErrorCode(restoreQuery.error) : 'image_missing',
-    retry: () => void restoreQuery.refetch(),
+    reloadImage: () => void restoreQuery.refetch(),
   };
 }

@@ -62,7 +62,7 @@ function useStatusCount(statuses: ReceiptStatus[]): number {
   const queries = useReceiptQueries();
   const { data } = useQuery({
     queryKey: [RECEIPTS_KEY, 'count', statuses],
-    queryFn: () => queries.countByStatus(statuses),
+    queryFn: () => queries.countReceipts(statuses),
   });
   return data ?? 0;
 }

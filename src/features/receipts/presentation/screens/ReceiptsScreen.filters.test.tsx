@@ -33,7 +33,7 @@ function expectPayees(expectedPayees: string[]) {
   });
 }
 
-function searchFor(text: string) {
+function typeSearchText(text: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
 }
 
@@ -65,13 +65,13 @@ it.each([
   ['a katakana payee by hiragana', 'わかば', 'ワカバ交通'],
   ['an amount by full-width digits', '４，４００', 'ひので書房'],
 ])('finds %s', async (_description, searchText, expectedPayee) => {
-  searchFor(searchText);
+  typeSearchText(searchText);
 
   await expectPayees([expectedPayee]);
 });
 
 it('restores the list when the search text is cleared', async () => {
-  searchFor('ひので');
+  typeSearchText('ひので');
   await expectPayees(['ひので書房']);
 
   fireEvent.press(screen.getByRole('button', { name: 'Clear search' }));
@@ -80,13 +80,13 @@ it('restores the list when the search text is cleared', async () => {
 });
 
 it('says when nothing matches', async () => {
-  searchFor('みどり');
+  typeSearchText('みどり');
 
   expect(await screen.findByText('No matching receipts')).toBeOnTheScreen();
 });
 
 it('resets the filter from the empty state', async () => {
-  searchFor('みどり');
+  typeSearchText('みどり');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Show all receipts' }));
 
@@ -94,7 +94,7 @@ it('resets the filter from the empty state', async () => {
 });
 
 it('resets the filter after a visit to Capture', async () => {
-  searchFor('みどり');
+  typeSearchText('みどり');
   await expectPayees([]);
 
   fireEvent.press(screen.getByRole('tab', { name: 'Capture' }));

@@ -16,7 +16,7 @@ export function useSignOutFlow(): () => void {
   const signOut = useSignOut();
 
   async function confirmAndSignOut(): Promise<void> {
-    const unsentCount = await queries.countByStatus(UNSENT_STATUSES);
+    const unsentCount = await queries.countReceipts(UNSENT_STATUSES);
     const prompt = unsentCount > 0 ? 'withUnsent' : 'withoutUnsent';
     const isConfirmed = await dialogs.confirmDestructiveAction({
       title: t(`settings.signOut.${prompt}.title`, { count: unsentCount }),
@@ -25,7 +25,7 @@ export function useSignOutFlow(): () => void {
       cancelLabel: t('common.cancel'),
     });
     if (isConfirmed) {
-      await signOut({ discardUnsent: unsentCount > 0 });
+      await signOut({ shouldDiscardUnsent: unsentCount > 0 });
     }
   }
 

@@ -36,7 +36,7 @@ export function useFormSubmission<Values extends FieldValues>(
   });
 
   useDiscardGuard(isDirty && !isSuccess);
-  // An effect, because the guard is lifted only after the render in which `isSuccess` is true.
+  // An effect, because the guard is disabled only after the render in which `isSuccess` is true.
   useEffect(() => {
     if (isSuccess) {
       navigation.goBack();

@@ -46,7 +46,7 @@ it('disables Send while the request runs', async () => {
   expect(await screen.findByRole('button', { name: 'Send', busy: true })).toBeDisabled();
 });
 
-it('closes without a question after success', async () => {
+it('closes without a confirmation after success', async () => {
   const { services } = await renderApp('Feedback');
   await selectFourStars();
 
@@ -69,7 +69,7 @@ it('stays filled and offers a retry after a failure', async () => {
   expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('便利です');
 });
 
-it('withdraws the retry when the input is discarded', async () => {
+it('hides Retry when the input is discarded', async () => {
   setOnline(false);
   await renderApp('Feedback');
   await selectFourStars();

@@ -8,8 +8,8 @@ import { refreshReceipts } from '../../data/refreshReceipts';
 
 interface ReceiptRefresh {
   /** For pull-to-refresh. Rejects with an `AppError`. */
-  refresh: () => Promise<void>;
-  /** True only during `refresh`; the poll on focus is silent. */
+  refreshList: () => Promise<void>;
+  /** True only during `refreshList`; the poll on focus is silent. */
   isRefreshing: boolean;
 }
 
@@ -17,8 +17,8 @@ interface ReceiptRefresh {
 export function useReceiptRefresh(): ReceiptRefresh {
   const { sync } = useAccountServices();
   const options = { mutationFn: () => refreshReceipts(sync) };
-  const { mutate: refreshSilently } = useMutation(options);
-  const { mutateAsync: refresh, isPending: isRefreshing } = useMutation(options);
-  useFocusEffect(useCallback(() => refreshSilently(), [refreshSilently]));
-  return { refresh, isRefreshing };
+  const { mutate: refreshListSilently } = useMutation(options);
+  const { mutateAsync: refreshList, isPending: isRefreshing } = useMutation(options);
+  useFocusEffect(useCallback(() => refreshListSilently(), [refreshListSilently]));
+  return { refreshList, isRefreshing };
 }
