@@ -44,9 +44,7 @@ export const browserImageFiles: ImageFiles = {
   },
   async getUri(fileName) {
     const file = await findFile(fileName);
-    if (!file) {
-      return null;
-    }
+    if (!file) return null;
     // The URL names a copy in memory, so an <img> that outlives the file logs no error.
     const objectUrl =
       objectUrls.get(fileName) ??

@@ -1,5 +1,4 @@
-import { createHash, randomFillSync } from 'node:crypto';
-import type { BinaryToTextEncoding } from 'node:crypto';
+import { type BinaryToTextEncoding, createHash, randomFillSync } from 'node:crypto';
 
 export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
 export const CryptoEncoding = { BASE64: 'base64' };

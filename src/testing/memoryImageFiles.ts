@@ -18,9 +18,7 @@ export function createMemoryImageFiles(): MemoryImageFiles {
     isFull: false,
     deletedTemporaryUris: [],
     async writeFile(fileName, source) {
-      if (imageFiles.isFull) {
-        throw new AppError('storage_full', `no disk space for "${fileName}"`);
-      }
+      if (imageFiles.isFull) throw new AppError('storage_full', `no disk space for "${fileName}"`);
       files.set(fileName, source);
     },
     getUri: async (fileName) => (files.has(fileName) ? DIRECTORY_URI + fileName : null),

@@ -1,7 +1,11 @@
 import { FALLBACK_CORNERS } from '@/features/crop/domain/geometry';
 import type { DraftInput } from '@/features/receipts/data/receiptCommands';
-import { createEmptyDraft } from '@/features/receipts/domain/receipt';
-import type { FieldRead, Receipt, RemoteReceipt } from '@/features/receipts/domain/receipt';
+import {
+  createEmptyDraft,
+  type FieldRead,
+  type Receipt,
+  type RemoteReceipt,
+} from '@/features/receipts/domain/receipt';
 import { isUnsent } from '@/features/receipts/domain/receiptStatus';
 
 export const RECEIPT_VALUES = { amountYen: 1280, receiptDate: '2024-05-12', payee: 'あおば文具店' };
@@ -57,9 +61,7 @@ export function buildReceipt(overrides: Partial<Receipt> = {}): Receipt {
     pendingMutationIds: isUnsent(status) && status !== 'draft' ? [`${id}-pending`] : [],
     ...overrides,
   };
-  if (status !== 'sent' && status !== 'imported') {
-    return receipt;
-  }
+  if (status !== 'sent' && status !== 'imported') return receipt;
   const { amountYen, receiptDate, payee, fieldReads } = receipt;
   return {
     ...receipt,

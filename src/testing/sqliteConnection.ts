@@ -1,7 +1,6 @@
 import Sqlite from 'better-sqlite3';
 
-import { Database } from '@/infrastructure/database/Database';
-import type { SqlConnection } from '@/infrastructure/database/Database';
+import { Database, type SqlConnection } from '@/infrastructure/database/Database';
 import { migrateDatabase } from '@/infrastructure/database/migrations';
 
 /** Real SQLite behind the part of expo-sqlite's asynchronous API that the app uses. */

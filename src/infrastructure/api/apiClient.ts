@@ -2,8 +2,7 @@ import { getErrorCode } from '@/common/appError';
 import { API_URL } from '@/infrastructure/config/environment';
 
 import { convertRequestError } from './apiError';
-import { createClient } from './generated/client';
-import type { Client } from './generated/client';
+import { type Client, createClient } from './generated/client';
 import { assertOnline } from './network';
 
 export type ApiClient = Client;

@@ -1,8 +1,6 @@
-import { AxiosError, isAxiosError } from 'axios';
-import type { AxiosResponse } from 'axios';
+import { AxiosError, type AxiosResponse, isAxiosError } from 'axios';
 
-import { AppError } from '@/common/appError';
-import type { ErrorCode } from '@/common/appError';
+import { AppError, type ErrorCode } from '@/common/appError';
 
 const CODES_BY_SERVER_CODE: Partial<Record<string, ErrorCode>> = {
   revision_conflict: 'revision_conflict',
@@ -44,9 +42,7 @@ export class ApiError extends AppError {
 
 /** The result has no `cause`, because an axios error holds the token and the request body. */
 export function convertRequestError(error: unknown): unknown {
-  if (!isAxiosError(error)) {
-    return error;
-  }
+  if (!isAxiosError(error)) return error;
   // React Native can report a dropped connection as a response with status 0.
   return error.response?.status
     ? new ApiError(error.response)

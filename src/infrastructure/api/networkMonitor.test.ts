@@ -1,7 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import NetInfo from '@react-native-community/netinfo';
-import type { NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import { API_URL } from '@/infrastructure/config/environment';

@@ -22,20 +22,20 @@ beforeAll(() => {
     .mockImplementation((_uri, _headers, onSuccess) => onSuccess(800, 2000));
 });
 
-it('shows the file at uri on a phone', async () => {
+test('shows the file at uri on a phone', async () => {
   await renderViewer(PHONE_SCREEN);
 
   expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: IMAGE_URI });
 });
 
-it('avoids the portrait-only library in split view', async () => {
+test('avoids the portrait-only library in split view', async () => {
   await renderViewer(TABLET_SCREEN);
 
   expect(screen.getByLabelText('領収書の画像')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType(ImageView)).toBeNull();
 });
 
-it.each([PHONE_SCREEN, TABLET_SCREEN])('calls onClose at a width of $width', async (size) => {
+test.each([PHONE_SCREEN, TABLET_SCREEN])('calls onClose at a width of $width', async (size) => {
   const { onClose } = await renderViewer(size);
 
   await userEvent.press(screen.getByRole('button', { name: '閉じる' }));

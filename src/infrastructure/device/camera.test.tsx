@@ -41,7 +41,7 @@ function renderPreview(overrides = {}) {
   return { ...props, nativeProps: screen.getByTestId('native-view').props };
 }
 
-it.each([
+test.each([
   ['undetermined', true, 'undetermined'],
   ['granted', true, 'granted'],
   ['denied', true, 'denied'],
@@ -51,37 +51,37 @@ it.each([
   expect(await deviceCamera.getPermission()).toBe(expected);
 });
 
-it('returns the answer to a permission request', async () => {
+test('returns the answer to a permission request', async () => {
   nativeModule.requestCameraPermissionsAsync.mockResolvedValue({ status: 'granted' });
   expect(await deviceCamera.requestPermission()).toBe('granted');
 });
 
-it('leaves the focus lock off, which means continuous autofocus', () => {
+test('leaves the focus lock off, which means continuous autofocus', () => {
   expect(renderPreview().nativeProps.autoFocus).toBe('off');
 });
 
-it('passes the torch and the zoom factor to the native view', () => {
+test('passes the torch and the zoom factor to the native view', () => {
   const { nativeProps } = renderPreview({ isTorchOn: true, zoomFactor: 2 });
   expect(nativeProps).toMatchObject({ enableTorch: true, zoomFactor: 2 });
 });
 
-it('passes a focus point to the native view', async () => {
+test('passes a focus point to the native view', async () => {
   await renderPreview().ref.current.focusAtPoint({ x: 120, y: 300 });
   expect(viewFunctions.focusAtPoint).toHaveBeenCalledWith(120, 300);
 });
 
-it('returns the URI of a photo', async () => {
+test('returns the URI of a photo', async () => {
   const { uri } = await renderPreview().ref.current.takePhoto();
   expect(uri).toBe('file:///cache/photo.jpg');
 });
 
-it('returns the shape of the preview only on Android', async () => {
+test('returns the shape of the preview only on Android', async () => {
   Dimensions.set({ window: { width: 400, height: 800, scale: 3, fontScale: 1 } });
   const { visibleAspectRatio } = await renderPreview().ref.current.takePhoto();
   expect(visibleAspectRatio).toBe(Platform.OS === 'android' ? 0.5 : undefined);
 });
 
-it('reports readiness', async () => {
+test('reports readiness', async () => {
   const { nativeProps, onReady } = renderPreview();
   viewFunctions.getAvailableLenses.mockImplementation(
     Platform.select({
@@ -93,7 +93,7 @@ it('reports readiness', async () => {
   expect(onReady).toHaveBeenCalledTimes(1);
 });
 
-it('reports a device without a camera', async () => {
+test('reports a device without a camera', async () => {
   const { nativeProps, onUnavailable } = renderPreview();
   viewFunctions.getAvailableLenses.mockResolvedValue([]);
   const emitEvent = Platform.select({

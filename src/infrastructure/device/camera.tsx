@@ -51,9 +51,7 @@ function DeviceCameraPreview({
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const picture = await viewRef.current?.takePictureAsync(PICTURE_OPTIONS);
-      if (picture === undefined) {
-        throw new Error('takePhoto requires a mounted CameraView');
-      }
+      if (picture === undefined) throw new Error('takePhoto requires a mounted CameraView');
       // iOS has already trimmed the photo to the preview; Android returns the whole sensor.
       return { uri: picture.uri, visibleAspectRatio: Platform.select({ android: width / height }) };
     },

@@ -12,11 +12,11 @@ function subtractNumbers(minuend, subtrahend) {
   return minuend - subtrahend;
 }
 
-it('passes the arguments and resolves to the result', async () => {
+test('passes the arguments and resolves to the result', async () => {
   expect(await deviceWorkletRunner.runWorklet(subtractNumbers, 5, 3)).toBe(2);
 });
 
-it('creates one runtime for all calls', async () => {
+test('creates one runtime for all calls', async () => {
   await deviceWorkletRunner.runWorklet(subtractNumbers, 1, 1);
   await deviceWorkletRunner.runWorklet(subtractNumbers, 2, 2);
   expect(createWorkletRuntime).toHaveBeenCalledTimes(1);

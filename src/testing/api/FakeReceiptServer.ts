@@ -19,9 +19,7 @@ export class FakeReceiptServer {
   private readonly changedIds: string[] = [];
 
   uploadImage(id: string, content: string): FakeResponse {
-    if (this.deletedIds.has(id)) {
-      return createErrorResponse(410, 'receipt_deleted');
-    }
+    if (this.deletedIds.has(id)) return createErrorResponse(410, 'receipt_deleted');
     const imageId = `${id}/${content}`;
     this.images.set(imageId, content);
     return { status: 200, data: { imageId } };
@@ -36,12 +34,8 @@ export class FakeReceiptServer {
 
   putReceipt(id: string, { baseRevision, ...values }: ReceiptMutation): FakeResponse {
     const receipt = this.records.get(id);
-    if (this.deletedIds.has(id)) {
-      return createErrorResponse(410, 'receipt_deleted');
-    }
-    if (receipt?.mutationId === values.mutationId) {
-      return { status: 200, data: receipt };
-    }
+    if (this.deletedIds.has(id)) return createErrorResponse(410, 'receipt_deleted');
+    if (receipt?.mutationId === values.mutationId) return { status: 200, data: receipt };
     if (receipt?.status === 'imported') {
       return createErrorResponse(409, 'receipt_imported', { receipt });
     }

@@ -1,8 +1,11 @@
-import { AxiosError, CanceledError } from 'axios';
-import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
+import {
+  type AxiosAdapter,
+  AxiosError,
+  CanceledError,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
-import { createErrorResponse, FakeReceiptServer } from './FakeReceiptServer';
-import type { FakeResponse } from './FakeReceiptServer';
+import { createErrorResponse, FakeReceiptServer, type FakeResponse } from './FakeReceiptServer';
 
 interface FakeRequest {
   /** Method and path template, as in `PUT /receipts/{id}`. */
@@ -109,9 +112,7 @@ class FakeApi {
 
   private handleRequest({ route, id, token = '', query, body }: FakeRequest): FakeResponse {
     const accountId = this.accountIdsByToken.get(token);
-    if (!accountId) {
-      return createErrorResponse(401, 'unauthorized');
-    }
+    if (!accountId) return createErrorResponse(401, 'unauthorized');
     const server = this.getServer(accountId);
     switch (route) {
       case 'GET /receipts':

@@ -3,8 +3,11 @@ import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { createApiClient } from '@/infrastructure/api/apiClient';
-import { createSession, deleteSession } from '@/infrastructure/api/generated';
-import type { StartAuthorizationData } from '@/infrastructure/api/generated';
+import {
+  createSession,
+  deleteSession,
+  type StartAuthorizationData,
+} from '@/infrastructure/api/generated';
 import { assertOnline } from '@/infrastructure/api/network';
 import { API_URL } from '@/infrastructure/config/environment';
 import { createId } from '@/infrastructure/device/createId';
@@ -30,16 +33,12 @@ async function requestCode(redirectUri: string, codeChallenge: string): Promise<
     // Leaves no sign-in cookie for the next user of a shared iPad.
     { preferEphemeralSession: true },
   );
-  if (result.type !== 'success') {
-    return null;
-  }
+  if (result.type !== 'success') return null;
   const { state, code, error } = Linking.parse(result.url).queryParams ?? {};
   if (state !== query.state) {
     throw new Error('state in the redirect differs from state in the request');
   }
-  if (error === 'access_denied') {
-    return null;
-  }
+  if (error === 'access_denied') return null;
   if (typeof code !== 'string') {
     throw new Error(`the redirect must have a code, got error "${error}"`);
   }
@@ -51,9 +50,7 @@ export async function requestSession(redirectUri: string): Promise<Session | nul
   assertOnline();
   const codeVerifier = createId(CODE_VERIFIER_LENGTH);
   const code = await requestCode(redirectUri, await createCodeChallenge(codeVerifier));
-  if (code === null) {
-    return null;
-  }
+  if (code === null) return null;
   const { data } = await createSession({
     client: createApiClient(),
     body: { code, codeVerifier },

@@ -26,9 +26,7 @@ export async function loadSession({
   tokenStore,
 }: SessionStorage): Promise<Session | null> {
   const credentials = await tokenStore.loadCredentials();
-  if (!credentials) {
-    return null;
-  }
+  if (!credentials) return null;
   const account = await database.getFirstRow<Account>(
     `SELECT id, external_user_id AS externalUserId, display_name AS displayName, role,
        assembly_name AS assemblyName, linked_at AS linkedAt

@@ -10,8 +10,7 @@ import { setOnline } from '@/testing/network';
 import { createTestDatabase } from '@/testing/sqliteConnection';
 import { MEMBER_ACCOUNT } from '@/testing/testAccount';
 
-import { saveSession } from './sessionStorage';
-import type { SessionStorage } from './sessionStorage';
+import { saveSession, type SessionStorage } from './sessionStorage';
 import { expireSession, restoreSession, signIn, signOut, useSessionStore } from './sessionStore';
 
 jest.mock('expo-web-browser', () => ({

@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 
 import { requestSession, revokeSession } from './authApi';
-import { loadSession, saveSession } from './sessionStorage';
-import type { SessionStorage } from './sessionStorage';
+import { loadSession, saveSession, type SessionStorage } from './sessionStorage';
 import type { SessionState, SignInResult } from '../domain/session';
 
 export const useSessionStore = create<SessionState>(() => ({ status: 'restoring' }));
@@ -22,9 +21,7 @@ export async function restoreSession(storage: SessionStorage): Promise<void> {
 export async function signIn(storage: SessionStorage, redirectUri: string): Promise<SignInResult> {
   try {
     const session = await requestSession(redirectUri);
-    if (!session) {
-      return 'cancelled';
-    }
+    if (!session) return 'cancelled';
     await saveSession(storage, session);
     setSessionState({ status: 'signedIn', ...session });
     return 'signedIn';

@@ -4,8 +4,7 @@ import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
 import { useReceiptList } from '@/features/receipts/presentation/hooks/useReceiptQueries';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { renderAccountHook } from '@/testing/renderAccountHook';
-import { createTestAccount, STAFF_ACCOUNT } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, STAFF_ACCOUNT, type TestAccount } from '@/testing/testAccount';
 
 import { useAccount, useSignOut } from './hooks/useAccount';
 import { useSessionStore } from '../data/sessionStore';

@@ -1,6 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { deleteOrphanedImages } from '@/features/receipts/data/imageStorage';
 import { createReceiptCommands } from '@/features/receipts/data/receiptCommands';
@@ -9,11 +8,9 @@ import { startLiveUpdates } from '@/features/sync/data/liveUpdates';
 import { createSyncContext } from '@/features/sync/data/syncContext';
 import { startUploadQueue } from '@/features/sync/data/uploadQueue';
 import type { Database } from '@/infrastructure/database/Database';
-import { useAppServices } from '@/infrastructure/device/AppServices';
-import type { AppServices } from '@/infrastructure/device/AppServices';
+import { type AppServices, useAppServices } from '@/infrastructure/device/AppServices';
 
-import { AccountContext } from './hooks/useAccount';
-import type { AccountServices } from './hooks/useAccount';
+import { AccountContext, type AccountServices } from './hooks/useAccount';
 import { expireSession, signOut } from '../data/sessionStore';
 import type { Session } from '../domain/session';
 

@@ -1,21 +1,24 @@
 import { getExifFocalLengthMm, getPhotoFocalLengthMm } from './focalLength';
 
 describe('getExifFocalLengthMm', () => {
-  it.each(['FocalLengthIn35mmFilm', 'FocalLenIn35mmFilm'])('reads %s', (tag) => {
+  test.each(['FocalLengthIn35mmFilm', 'FocalLenIn35mmFilm'])('reads %s', (tag) => {
     expect(getExifFocalLengthMm({ [tag]: 77 })).toBe(77);
   });
 
-  it.each([undefined, {}, { FocalLengthIn35mmFilm: 0 }])('assumes a main camera for %j', (exif) => {
-    expect(getExifFocalLengthMm(exif)).toBe(26);
-  });
+  test.each([undefined, {}, { FocalLengthIn35mmFilm: 0 }])(
+    'assumes a main camera for %j',
+    (exif) => {
+      expect(getExifFocalLengthMm(exif)).toBe(26);
+    },
+  );
 });
 
 describe('getPhotoFocalLengthMm', () => {
-  it('is the focal length of the lens for a 4:3 photo', () => {
+  test('is the focal length of the lens for a 4:3 photo', () => {
     expect(getPhotoFocalLengthMm(26, { width: 3024, height: 4032 })).toBe(26);
   });
 
-  it('is longer for a photo that was trimmed to the screen', () => {
+  test('is longer for a photo that was trimmed to the screen', () => {
     expect(getPhotoFocalLengthMm(26, { width: 1863, height: 4032 })).toBeCloseTo(29.5, 1);
   });
 });

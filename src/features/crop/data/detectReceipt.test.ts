@@ -7,13 +7,13 @@ import { getDistance } from '../domain/geometry';
 beforeAll(loadSkia);
 afterEach(() => jest.useRealTimers());
 
-it('finds the paper under the rules of a worklet runtime', async () => {
+test('finds the paper under the rules of a worklet runtime', async () => {
   const { corners } = await detectReceipt(isolatedWorkletRunner, createTestPhoto());
   const errors = PAPER_CORNERS.map((expected, index) => getDistance(expected, corners[index]));
   expect(Math.max(...errors)).toBeLessThan(0.02);
 });
 
-it('times out after 8 seconds', async () => {
+test('times out after 8 seconds', async () => {
   jest.useFakeTimers();
   const handleError = jest.fn();
   detectReceipt({ runWorklet: () => new Promise(() => {}) }, createTestPhoto()).catch(handleError);

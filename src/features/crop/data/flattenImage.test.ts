@@ -44,12 +44,12 @@ function getLuminanceQuantizationTable(jpeg) {
   return [...jpeg.subarray(markerIndex + 5, markerIndex + 69)];
 }
 
-it('keeps the resolution of the area inside the corners', async () => {
+test('keeps the resolution of the area inside the corners', async () => {
   const { reading } = await flattenPhoto(createTestPhoto(), PAPER_CORNERS);
   expect(getImageSize(reading)).toEqual({ width: 180, height: 360 });
 });
 
-it('maps the crossing of the diagonals to the centre, as only a perspective transform does', async () => {
+test('maps the crossing of the diagonals to the centre, as only a perspective transform does', async () => {
   const trapezoid = [
     { x: 0.3, y: 0.2 },
     { x: 0.7, y: 0.2 },
@@ -63,19 +63,19 @@ it('maps the crossing of the diagonals to the centre, as only a perspective tran
   );
 });
 
-it('puts the first corner at the top left', async () => {
+test('puts the first corner at the top left', async () => {
   const photo = createPhotoWithDot(PAPER_CORNERS[3]);
   const { reading } = await flattenPhoto(photo, shiftCorners(PAPER_CORNERS, 1));
   expect(readBrightness(reading, 1, 1)[0]).toBeLessThan(40);
 });
 
-it('adds no dark border to a full frame', async () => {
+test('adds no dark border to a full frame', async () => {
   const photo = createTestPhoto(drawEmptyPhoto('white', { width: 90, height: 120 }));
   const { reading } = await flattenPhoto(photo, FULL_FRAME_CORNERS);
   expect(Math.min(...readBrightness(reading, 0, 0, 90, 120))).toBeGreaterThan(250);
 });
 
-it('averages lines that are too fine for the output instead of aliasing them', async () => {
+test('averages lines that are too fine for the output instead of aliasing them', async () => {
   const size = { width: 100, height: 4300 };
   const stripes = drawJpeg(size, (canvas) => {
     const ink = createPaint('black');
@@ -87,18 +87,18 @@ it('averages lines that are too fine for the output instead of aliasing them', a
   expect(Math.max(...column) - Math.min(...column)).toBeLessThan(30);
 });
 
-it('limits the upload to 2,000 px', async () => {
+test('limits the upload to 2,000 px', async () => {
   const { upload } = await flattenPhoto(createLongPhoto(), FULL_FRAME_CORNERS);
   expect(getImageSize(upload)).toEqual({ width: 320, height: 2000 });
 });
 
-it('encodes the upload as a JPEG of quality 80', async () => {
+test('encodes the upload as a JPEG of quality 80', async () => {
   const { upload } = await flattenPhoto(createTestPhoto(), PAPER_CORNERS);
   const reference = await sharp(upload).jpeg({ quality: 80 }).toBuffer();
   expect(getLuminanceQuantizationTable(upload)).toEqual(getLuminanceQuantizationTable(reference));
 });
 
-it('copies no EXIF data to the upload', async () => {
+test('copies no EXIF data to the upload', async () => {
   const jpeg = await sharp(drawEmptyPhoto())
     .withExif({ IFD0: { Artist: 'member' } })
     .toBuffer();
@@ -106,7 +106,7 @@ it('copies no EXIF data to the upload', async () => {
   expect((await sharp(upload).metadata()).exif).toBeUndefined();
 });
 
-it('disposes of every surface and image', async () => {
+test('disposes of every surface and image', async () => {
   const photo = createLongPhoto();
   const surfacePrototype = Object.getPrototypeOf(Skia.Surface.Make(1, 1));
   const factories = [
@@ -121,7 +121,7 @@ it('disposes of every surface and image', async () => {
   for (const resource of resources) expect(() => resource.width()).toThrow(/deleted object/);
 });
 
-it('rejects a file that is not an image', async () => {
+test('rejects a file that is not an image', async () => {
   const photo = { ...createTestPhoto(), uri: writeTestFile(new Uint8Array([1, 2, 3])) };
   await expect(flattenPhoto(photo, PAPER_CORNERS)).rejects.toThrow('not an image');
 });

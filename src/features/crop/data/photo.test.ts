@@ -19,7 +19,7 @@ function writePhoto(width, height) {
 }
 
 describe('normalizePhoto', () => {
-  it('swaps the sides of a photo that is stored sideways', async () => {
+  test('swaps the sides of a photo that is stored sideways', async () => {
     const sidewaysJpeg = await sharp(drawEmptyPhoto('gray', { width: 80, height: 60 }))
       .withMetadata({ orientation: 6 })
       .toBuffer();
@@ -27,41 +27,41 @@ describe('normalizePhoto', () => {
     expect(photo.size).toEqual({ width: 60, height: 80 });
   });
 
-  it('converts another format to JPEG', async () => {
+  test('converts another format to JPEG', async () => {
     const png = await sharp(drawEmptyPhoto()).png().toBuffer();
     const photo = await normalizePhoto(writeTestFile(png));
     expect(await sharp(readTestFile(photo.uri)).metadata()).toMatchObject({ format: 'jpeg' });
   });
 
-  it('keeps the full resolution beside a smaller preview', async () => {
+  test('keeps the full resolution beside a smaller preview', async () => {
     const photo = await normalizePhoto(writePhoto(100, 4096));
     expect(getImageSize(readTestFile(photo.uri))).toEqual({ width: 100, height: 4096 });
     expect(getImageSize(readTestFile(photo.previewUri))).toEqual({ width: 50, height: 2048 });
   });
 
-  it('writes no preview for a small photo', async () => {
+  test('writes no preview for a small photo', async () => {
     const photo = await normalizePhoto(writePhoto(100, 2048));
     expect(photo.previewUri).toBe(photo.uri);
   });
 
-  it('trims a portrait photo to what the preview showed', async () => {
+  test('trims a portrait photo to what the preview showed', async () => {
     const photo = await normalizePhoto(writePhoto(300, 400), 0.5);
     expect(photo.size).toEqual({ width: 200, height: 400 });
   });
 
-  it('does not trim a photo from a phone that was held sideways', async () => {
+  test('does not trim a photo from a phone that was held sideways', async () => {
     const photo = await normalizePhoto(writePhoto(400, 300), 0.5);
     expect(photo.size).toEqual({ width: 400, height: 300 });
   });
 
-  it('releases every native image', async () => {
+  test('releases every native image', async () => {
     await normalizePhoto(writePhoto(100, 4096));
     expect(unreleasedObjects.size).toBe(0);
   });
 });
 
 describe('deleteTemporaryPhoto', () => {
-  it('deletes the photo and its preview', async () => {
+  test('deletes the photo and its preview', async () => {
     const imageFiles = createMemoryImageFiles();
     const photo = await normalizePhoto(writePhoto(100, 4096));
     await deleteTemporaryPhoto(imageFiles, photo);

@@ -30,9 +30,7 @@ export function runWithDisposal<Resource extends { dispose(): void }, Result>(
 
 export function decodeImage(data: SkData): SkImage {
   const image = Skia.Image.MakeImageFromEncoded(data);
-  if (image === null) {
-    throw new Error('data is not an image that Skia can decode');
-  }
+  if (image === null) throw new Error('data is not an image that Skia can decode');
   return image;
 }
 

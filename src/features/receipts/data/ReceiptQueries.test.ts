@@ -1,12 +1,9 @@
 import { RECEIPT_VALUES } from '@/testing/receiptFactories';
-import { createTestAccount, STAFF_ACCOUNT } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, STAFF_ACCOUNT, type TestAccount } from '@/testing/testAccount';
 
-import { PAGE_SIZE } from './ReceiptQueries';
-import type { ReceiptQueries } from './ReceiptQueries';
+import { PAGE_SIZE, type ReceiptQueries } from './ReceiptQueries';
 import type { Receipt } from '../domain/receipt';
-import { ALL_RECEIPTS } from '../domain/receiptFilter';
-import type { ReceiptFilter } from '../domain/receiptFilter';
+import { ALL_RECEIPTS, type ReceiptFilter } from '../domain/receiptFilter';
 
 let account: TestAccount;
 let queries: ReceiptQueries;

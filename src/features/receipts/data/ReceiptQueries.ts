@@ -1,10 +1,14 @@
 import type { Database } from '@/infrastructure/database/Database';
 
 import { createFilterClauses, joinClauses } from './filterClause';
-import { parseReceiptRow, parseSummaryRow, SUMMARY_COLUMNS } from './receiptRow';
-import type { ReceiptRow, SummaryRow } from './receiptRow';
-import { groupMonthsByFiscalYear } from '../domain/period';
-import type { FiscalYearTotals, MonthTotals } from '../domain/period';
+import {
+  parseReceiptRow,
+  parseSummaryRow,
+  type ReceiptRow,
+  SUMMARY_COLUMNS,
+  type SummaryRow,
+} from './receiptRow';
+import { type FiscalYearTotals, groupMonthsByFiscalYear, type MonthTotals } from '../domain/period';
 import type { DraftValues, Receipt, ReceiptSummary } from '../domain/receipt';
 import type { ReceiptFilter, ReceiptTotals } from '../domain/receiptFilter';
 import type { ReceiptStatus } from '../domain/receiptStatus';

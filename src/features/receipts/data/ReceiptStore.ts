@@ -2,8 +2,7 @@ import type { Database } from '@/infrastructure/database/Database';
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
 
 import { deleteImageFiles, getFileNames } from './imageStorage';
-import { ReceiptTransaction } from './ReceiptTransaction';
-import type { ReceiptChange } from './ReceiptTransaction';
+import { type ReceiptChange, ReceiptTransaction } from './ReceiptTransaction';
 import type { Receipt } from '../domain/receipt';
 
 type ChangeListener = (changes: ReceiptChange[]) => void;

@@ -1,7 +1,6 @@
 import type { SqlConnection } from '@/infrastructure/database/Database';
 
-import { createReceiptRow, parseReceiptRow } from './receiptRow';
-import type { ReceiptRow } from './receiptRow';
+import { createReceiptRow, parseReceiptRow, type ReceiptRow } from './receiptRow';
 import type { Receipt } from '../domain/receipt';
 import type { ReceiptStatus } from '../domain/receiptStatus';
 
@@ -30,9 +29,7 @@ export class ReceiptTransaction {
   ): Promise<ReceiptChange> {
     const previous = await this.findReceipt(id);
     const updated = update(previous);
-    if (updated === previous) {
-      return { id, previous, current: previous };
-    }
+    if (updated === previous) return { id, previous, current: previous };
     const current = updated && { ...updated, updatedAt: new Date().toISOString() };
     await (current ? this.saveRow(current) : this.deleteRow(id));
     const change = { id, previous, current };

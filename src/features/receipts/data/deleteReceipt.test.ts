@@ -1,7 +1,6 @@
 import { fakeApi } from '@/testing/api/fakeApi';
 import { setOnline } from '@/testing/network';
-import { createTestAccount } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, type TestAccount } from '@/testing/testAccount';
 
 let account: TestAccount;
 

@@ -17,9 +17,7 @@ export async function deleteReceipt(context: SyncContext, id: string): Promise<v
     }
     return receipt.mayExistOnServer ? receipt : null;
   });
-  if (!remainingReceipt) {
-    return;
-  }
+  if (!remainingReceipt) return;
   try {
     await syncMutex.runExclusive(async () => {
       await deleteRemoteReceipt(api, id);

@@ -7,12 +7,10 @@ import {
   getReceiptStatuses,
   listReceiptChanges,
   putReceipt,
+  type ReceiptConflict,
+  type ReceiptMutation,
+  type ReceiptRecord,
   uploadReceiptImage,
-} from '@/infrastructure/api/generated';
-import type {
-  ReceiptConflict,
-  ReceiptMutation,
-  ReceiptRecord,
 } from '@/infrastructure/api/generated';
 import { MULTIPART_OPTIONS } from '@/infrastructure/api/multipart';
 import { createId } from '@/infrastructure/device/createId';

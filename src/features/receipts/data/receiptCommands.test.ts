@@ -1,7 +1,6 @@
 import { fakeApi } from '@/testing/api/fakeApi';
 import { buildDraftInput, RECEIPT_VALUES } from '@/testing/receiptFactories';
-import { createTestAccount, STAFF_ACCOUNT } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, STAFF_ACCOUNT, type TestAccount } from '@/testing/testAccount';
 
 import { ALL_RECEIPTS } from '../domain/receiptFilter';
 import { UNSENT_STATUSES } from '../domain/receiptStatus';

@@ -2,27 +2,27 @@ import { AppError } from '@/common/appError';
 import type { Corners } from '@/features/crop/domain/geometry';
 import type { SyncContext } from '@/features/sync/data/syncContext';
 import {
+  type ConflictChoice,
   copyAsNewReceipt,
   resolveRevisionConflict,
 } from '@/features/sync/domain/conflictResolution';
-import type { ConflictChoice } from '@/features/sync/domain/conflictResolution';
 import { revertLocalEdits } from '@/features/sync/domain/mergeRemote';
 import { createId } from '@/infrastructure/device/createId';
 import type { ImageSource } from '@/infrastructure/device/imageFiles';
 
 import { deleteLocalCopy, deleteReceipt } from './deleteReceipt';
 import { saveImages } from './imageStorage';
-import { createEmptyDraft, NO_IMAGES } from '../domain/receipt';
-import type { Receipt, ReceiptValues } from '../domain/receipt';
+import { createEmptyDraft, NO_IMAGES, type Receipt, type ReceiptValues } from '../domain/receipt';
 import {
   applyAutoRead,
   applyCrop,
   applyFieldEdit,
+  type AutoReadEdits,
+  type FieldEdit,
   markReceiptConfirmed,
   markReceiptReopened,
   markReceiptRetried,
 } from '../domain/receiptEdits';
-import type { AutoReadEdits, FieldEdit } from '../domain/receiptEdits';
 import { UNSENT_STATUSES } from '../domain/receiptStatus';
 
 interface CropInput {
@@ -60,9 +60,7 @@ export interface ReceiptCommands {
 }
 
 function requireReceipt(id: string, receipt: Receipt | null): Receipt {
-  if (!receipt) {
-    throw new AppError('receipt_deleted', `no receipt has the id "${id}"`);
-  }
+  if (!receipt) throw new AppError('receipt_deleted', `no receipt has the id "${id}"`);
   return receipt;
 }
 

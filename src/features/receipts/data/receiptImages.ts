@@ -41,22 +41,16 @@ function attachImage(
 async function restoreUploadImage(context: SyncContext, receipt: Receipt): Promise<string | null> {
   const uri = await findLocalImageUri(context.imageFiles, receipt.images, 'upload');
   const isOnServer = receipt.remote?.imageId === receipt.remoteImageId;
-  if (uri !== null || !isOnServer) {
-    return uri;
-  }
+  if (uri !== null || !isOnServer) return uri;
   const bytes = await downloadRemoteImage(context.api, receipt.id);
   return attachImage(context, receipt, 'upload', bytes);
 }
 
 async function restoreThumbnail(context: SyncContext, receipt: Receipt): Promise<string | null> {
   const uri = await findLocalImageUri(context.imageFiles, receipt.images, 'thumbnail');
-  if (uri !== null) {
-    return uri;
-  }
+  if (uri !== null) return uri;
   const uploadUri = await restoreUploadImage(context, receipt);
-  if (uploadUri === null) {
-    return null;
-  }
+  if (uploadUri === null) return null;
   const temporaryUri = await createThumbnail(uploadUri);
   return attachImage(context, receipt, 'thumbnail', temporaryUri).finally(() =>
     context.imageFiles.deleteTemporaryFile(temporaryUri),
@@ -76,9 +70,7 @@ export function restoreImage(
 ): Promise<string | null> {
   return context.downloadMutex.runExclusive(async () => {
     const receipt = await context.queries.findReceipt(id);
-    if (!receipt || kind === 'original' || signal?.aborted) {
-      return null;
-    }
+    if (!receipt || kind === 'original' || signal?.aborted) return null;
     return kind === 'thumbnail'
       ? restoreThumbnail(context, receipt)
       : restoreUploadImage(context, receipt);

@@ -1,7 +1,6 @@
 import { AMOUNT_READ, buildReceipt, RECEIPT_VALUES } from '@/testing/receiptFactories';
 
-import { applyAutoRead, applyCrop, applyFieldEdit } from './receiptEdits';
-import type { FieldEdit } from './receiptEdits';
+import { applyAutoRead, applyCrop, applyFieldEdit, type FieldEdit } from './receiptEdits';
 
 function createTypedEdit(typedText: string, value: number | null): FieldEdit {
   return { field: 'amount', value, typedText, fieldRead: null };

@@ -1,7 +1,12 @@
 import type { Corners } from '@/features/crop/domain/geometry';
 
-import { isEditable } from './receipt';
-import type { FieldRead, ImageFileNames, Receipt, ReceiptValues } from './receipt';
+import {
+  type FieldRead,
+  type ImageFileNames,
+  isEditable,
+  type Receipt,
+  type ReceiptValues,
+} from './receipt';
 import { getNextStatus } from './receiptStatus';
 
 /** The whole state of one row on the Read screen. */
@@ -27,9 +32,7 @@ function markReceiptEdited(receipt: Receipt): Receipt {
 
 export function applyFieldEdit(receipt: Receipt, edit: FieldEdit): Receipt {
   const valueKey = VALUE_KEYS[edit.field];
-  if (receipt.status !== 'draft' && receipt[valueKey] === edit.value) {
-    return receipt;
-  }
+  if (receipt.status !== 'draft' && receipt[valueKey] === edit.value) return receipt;
   const otherReads = receipt.fieldReads.filter(({ field }) => field !== edit.field);
   return {
     ...markReceiptEdited(receipt),
@@ -47,9 +50,7 @@ function canApplyAutoRead(receipt: Receipt, { field, value }: FieldEdit): boolea
 
 /** A late result never replaces what the user typed. */
 export function applyAutoRead(receipt: Receipt, result: AutoReadEdits): Receipt {
-  if (!isEditable(receipt)) {
-    return receipt;
-  }
+  if (!isEditable(receipt)) return receipt;
   const filledReceipt = result.edits
     .filter((edit) => canApplyAutoRead(receipt, edit))
     .reduce(applyFieldEdit, receipt);

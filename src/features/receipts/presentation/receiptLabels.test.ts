@@ -4,7 +4,7 @@ import { formatListDate, formatPeriod } from './receiptLabels';
 
 afterEach(() => jest.useRealTimers());
 
-it.each([
+test.each([
   [2026, '2026年度(令和8年度)'],
   [2019, '2019年度(令和元年度)'],
   [2018, '2018年度(平成30年度)'],
@@ -15,7 +15,7 @@ it.each([
   expect(label).toBe(expectedLabel);
 });
 
-it.each([
+test.each([
   ['2027-01-01', '1月1日(金)'],
   ['2026-12-31', '2026年12月31日(木)'],
 ])('formats %s as %s in January 2027', (date, expectedLabel) => {

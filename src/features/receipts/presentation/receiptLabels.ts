@@ -12,12 +12,8 @@ export function formatFiscalEraYear(fiscalYear: number, language: Language): str
 }
 
 export function formatPeriod(period: Period | null, language: Language, t: Translate): string {
-  if (period === null) {
-    return t('receipts.period.all');
-  }
-  if (period.kind === 'month') {
-    return formatDate(`${period.month}-01`, 'month', language);
-  }
+  if (period === null) return t('receipts.period.all');
+  if (period.kind === 'month') return formatDate(`${period.month}-01`, 'month', language);
   const eraYear = formatFiscalEraYear(period.fiscalYear, language);
   return eraYear === null
     ? t('receipts.period.fiscalYearWithoutEra', { year: period.fiscalYear })

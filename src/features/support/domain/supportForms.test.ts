@@ -8,13 +8,13 @@ describe.each([
   { field: 'body', limit: 5000, schema: supportRequestSchema },
   { field: 'comment', limit: 2000, schema: feedbackSchema },
 ])('$field', ({ field, limit, schema }) => {
-  it(`accepts ${limit} code points`, () => {
+  test(`accepts ${limit} code points`, () => {
     const result = schema.safeParse({ ...VALID_VALUES, [field]: '𠮷'.repeat(limit) });
 
     expect(result.success).toBe(true);
   });
 
-  it(`rejects ${limit + 1} code points`, () => {
+  test(`rejects ${limit + 1} code points`, () => {
     const result = schema.safeParse({ ...VALID_VALUES, [field]: 'あ'.repeat(limit + 1) });
 
     expect(result.error?.issues).toMatchObject([{ code: 'too_big', path: [field] }]);

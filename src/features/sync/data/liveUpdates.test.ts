@@ -1,12 +1,10 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { AppState } from 'react-native';
-import type { AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { setOnline } from '@/testing/network';
 import { sockets } from '@/testing/socketMock';
-import { createTestAccount } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, type TestAccount } from '@/testing/testAccount';
 
 import { startLiveUpdates } from './liveUpdates';
 

@@ -2,8 +2,7 @@ import { NO_IMAGES } from '@/features/receipts/domain/receipt';
 import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { buildDraftInput, RECEIPT_VALUES } from '@/testing/receiptFactories';
-import { createTestAccount } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, type TestAccount } from '@/testing/testAccount';
 
 import { refreshReceipts } from './refreshReceipts';
 

@@ -9,9 +9,7 @@ const MAX_STATUS_IDS = 100;
 async function pullChangePage({ api, queries, store }: SyncContext): Promise<boolean> {
   const cursor = await queries.findChangeCursor();
   const { records, deletedIds, nextCursor, hasMore } = await fetchChanges(api, cursor);
-  if (nextCursor === cursor) {
-    return false;
-  }
+  if (nextCursor === cursor) return false;
   await store.runTransaction(async (transaction) => {
     for (const remote of records) {
       if (!(await transaction.hasTombstone(remote.id))) {

@@ -1,11 +1,9 @@
-import NetInfo from '@react-native-community/netinfo';
-import type { NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import { saveSession } from '@/features/auth/data/sessionStorage';
 import { openDatabase } from '@/infrastructure/database/openDatabase';
 import { fakeApi } from '@/testing/api/fakeApi';
-import { createTestAccount, STAFF_ACCOUNT } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, STAFF_ACCOUNT, type TestAccount } from '@/testing/testAccount';
 
 import { sendInBackground } from './sendInBackground';
 

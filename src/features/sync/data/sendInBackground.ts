@@ -14,9 +14,7 @@ export async function sendInBackground(
 ): Promise<void> {
   const database = await openDatabase();
   const session = await loadSession({ database, tokenStore });
-  if (!session) {
-    return;
-  }
+  if (!session) return;
   await refreshNetworkState();
   const { account, token } = session;
   const context = createSyncContext({ database, imageFiles, accountId: account.id, token });

@@ -1,8 +1,7 @@
 import { FULL_FRAME_CORNERS } from '@/features/crop/domain/geometry';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { AMOUNT_READ, buildDraftInput, RECEIPT_VALUES } from '@/testing/receiptFactories';
-import { createTestAccount } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, type TestAccount } from '@/testing/testAccount';
 
 const PUT_ROUTE = 'PUT /receipts/{id}';
 const UPLOAD_ROUTE = 'POST /receipts/{id}/image';

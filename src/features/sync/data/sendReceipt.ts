@@ -43,9 +43,7 @@ async function sendRecord(
     remoteImageId,
     mayExistOnServer: true,
   }));
-  if (!receipt) {
-    return;
-  }
+  if (!receipt) return;
   const remote = await putRemoteReceipt(context.api, receipt, signal);
   await context.store.updateReceipt(id, (current) =>
     current.status === 'sending'
@@ -63,9 +61,7 @@ async function sendImageAndRecord(
     const imageId = receipt.remoteImageId ?? (await uploadImage(context, receipt, signal));
     await sendRecord(context, receipt.id, imageId, signal);
   } catch (error) {
-    if (getErrorCode(error) !== 'image_not_found') {
-      throw error;
-    }
+    if (getErrorCode(error) !== 'image_not_found') throw error;
     // The server removes an image that no record has named for 24 hours.
     await sendRecord(context, receipt.id, await uploadImage(context, receipt, signal), signal);
   }
@@ -83,9 +79,7 @@ export async function sendReceipt(
   const receipt = await context.store.updateReceipt(id, (current) =>
     current.status === 'queued' ? markReceiptSending(current) : current,
   );
-  if (receipt?.status !== 'sending') {
-    return;
-  }
+  if (receipt?.status !== 'sending') return;
   try {
     await sendImageAndRecord(context, receipt, signal);
   } catch (error) {
@@ -93,8 +87,6 @@ export async function sendReceipt(
     await updateSendingReceipt(context, id, (current) =>
       applySendFailure(current, errorCode, Date.now()),
     );
-    if (errorCode === 'unauthorized') {
-      throw error;
-    }
+    if (errorCode === 'unauthorized') throw error;
   }
 }

@@ -1,8 +1,7 @@
 import { Mutex } from '@/common/Mutex';
 import { ReceiptQueries } from '@/features/receipts/data/ReceiptQueries';
 import { ReceiptStore } from '@/features/receipts/data/ReceiptStore';
-import { createApiClient } from '@/infrastructure/api/apiClient';
-import type { ApiClient } from '@/infrastructure/api/apiClient';
+import { type ApiClient, createApiClient } from '@/infrastructure/api/apiClient';
 import type { Database } from '@/infrastructure/database/Database';
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
 

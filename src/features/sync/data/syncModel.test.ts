@@ -6,8 +6,14 @@ import { refreshReceipts } from './refreshReceipts';
 import { ENVIRONMENT_ACTIONS } from '../testing/environmentActions';
 import { assertConvergence, assertInvariants } from '../testing/invariants';
 import { advanceTime, LATENCY_MS } from '../testing/SimulatedNetwork';
-import { ACCOUNT_IDS, createModel, createSystem, disposeSystem } from '../testing/syncModel';
-import type { SyncModel, SyncSystem } from '../testing/syncModel';
+import {
+  ACCOUNT_IDS,
+  createModel,
+  createSystem,
+  disposeSystem,
+  type SyncModel,
+  type SyncSystem,
+} from '../testing/syncModel';
 import { USER_ACTIONS } from '../testing/userActions';
 
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 150);

@@ -2,8 +2,7 @@ import { fakeApi } from '@/testing/api/fakeApi';
 import { createErrorResponse } from '@/testing/api/FakeReceiptServer';
 import { setOnline } from '@/testing/network';
 import { RECEIPT_VALUES } from '@/testing/receiptFactories';
-import { createTestAccount } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, type TestAccount } from '@/testing/testAccount';
 
 import { startUploadQueue } from './uploadQueue';
 

@@ -37,9 +37,7 @@ export async function processUploadQueue(
   );
   while (isOnline() && !signal.aborted) {
     const delayMs = await syncMutex.runExclusive(() => sendNextReceipt(context, signal));
-    if (delayMs !== 0) {
-      return delayMs;
-    }
+    if (delayMs !== 0) return delayMs;
   }
   return null;
 }

@@ -1,5 +1,4 @@
-import { AppError } from '@/common/appError';
-import type { ErrorCode } from '@/common/appError';
+import { AppError, type ErrorCode } from '@/common/appError';
 import type { Receipt } from '@/features/receipts/domain/receipt';
 import { markReceiptRetried } from '@/features/receipts/domain/receiptEdits';
 
@@ -19,9 +18,7 @@ function assertErrorCode(receipt: Receipt, expectedCode: ErrorCode): void {
 /** `local` resends this device's values on top of the server's record; `remote` drops them. */
 export function resolveRevisionConflict(receipt: Receipt, choice: ConflictChoice): Receipt | null {
   assertErrorCode(receipt, 'revision_conflict');
-  if (choice === 'remote') {
-    return revertLocalEdits(receipt);
-  }
+  if (choice === 'remote') return revertLocalEdits(receipt);
   const baseRevision = receipt.remote?.revision ?? receipt.baseRevision;
   return { ...markReceiptRetried(receipt), baseRevision };
 }

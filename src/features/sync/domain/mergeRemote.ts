@@ -1,5 +1,10 @@
-import { createEmptyDraft, NO_IMAGES } from '@/features/receipts/domain/receipt';
-import type { Receipt, RemoteReceipt, UnappliedEdits } from '@/features/receipts/domain/receipt';
+import {
+  createEmptyDraft,
+  NO_IMAGES,
+  type Receipt,
+  type RemoteReceipt,
+  type UnappliedEdits,
+} from '@/features/receipts/domain/receipt';
 import { getNextStatus, isUnsent } from '@/features/receipts/domain/receiptStatus';
 
 /** Replaces the content of `local` with the server's record. The caller sets the status. */
@@ -61,18 +66,14 @@ function markReceiptImported(receipt: Receipt): Receipt {
 
 /** Applies a server record, whether it came from the changes feed or from the reply to a `PUT`. */
 export function mergeRemoteReceipt(local: Receipt | null, remote: RemoteReceipt): Receipt {
-  if (!local) {
-    return createReceiptFromRemote(remote);
-  }
+  if (!local) return createReceiptFromRemote(remote);
   if (remote.status === 'imported') {
     const unappliedEdits = isUnsent(local.status)
       ? findUnappliedEdits(local, remote)
       : local.unappliedEdits;
     return markReceiptImported({ ...copyRemoteContent(local, remote), unappliedEdits });
   }
-  if (local.status === 'imported') {
-    return local;
-  }
+  if (local.status === 'imported') return local;
   const isLatestConfirmation =
     local.status !== 'draft' && remote.mutationId === local.pendingMutationIds.at(-1);
   if (local.status === 'sent' || isLatestConfirmation) {
@@ -88,12 +89,8 @@ export function mergeRemoteReceipt(local: Receipt | null, remote: RemoteReceipt)
  * can do without creating a second revision.
  */
 export function mergeRemoteStatus(local: Receipt, status?: RemoteReceipt['status']): Receipt {
-  if (local.status !== 'sent' || !local.remote || status === 'sent') {
-    return local;
-  }
-  if (status === 'imported') {
-    return markReceiptImported(local);
-  }
+  if (local.status !== 'sent' || !local.remote || status === 'sent') return local;
+  if (status === 'imported') return markReceiptImported(local);
   return {
     ...local,
     status: getNextStatus(local.status, 'requeue'),
@@ -106,9 +103,7 @@ export function mergeRemoteStatus(local: Receipt, status?: RemoteReceipt['status
 
 /** Unsent edits outlive a deletion on another device: sending them then offers "send as new". */
 export function mergeRemoteDeletion(local: Receipt | null): Receipt | null {
-  if (!local || !isUnsent(local.status)) {
-    return null;
-  }
+  if (!local || !isUnsent(local.status)) return null;
   const errorCode = local.status === 'failed' ? 'receipt_deleted' : null;
   return { ...local, remote: null, errorCode };
 }

@@ -25,18 +25,14 @@ function markReceiptFailed(receipt: Receipt, errorCode: ErrorCode): Receipt {
 /** `remote` is the server's current record, whether the `PUT` was applied or refused with 409. */
 export function applyPutReply(receipt: Receipt, remote: RemoteReceipt): Receipt {
   const merged = mergeRemoteReceipt(receipt, remote);
-  if (merged.status !== 'sending') {
-    return merged;
-  }
+  if (merged.status !== 'sending') return merged;
   // The merge advances `baseRevision` only past an earlier mutation of this device.
   const isRebased = merged.baseRevision !== receipt.baseRevision;
   return isRebased ? markReceiptRequeued(merged) : markReceiptFailed(merged, 'revision_conflict');
 }
 
 export function applySendFailure(receipt: Receipt, errorCode: ErrorCode, nowMs: number): Receipt {
-  if (INTERRUPTION_CODES.includes(errorCode)) {
-    return markReceiptRequeued(receipt);
-  }
+  if (INTERRUPTION_CODES.includes(errorCode)) return markReceiptRequeued(receipt);
   if (errorCode === 'receipt_deleted') {
     return markReceiptFailed({ ...receipt, remote: null }, errorCode);
   }

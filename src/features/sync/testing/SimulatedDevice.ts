@@ -1,17 +1,17 @@
 import Sqlite from 'better-sqlite3';
 
-import { createReceiptCommands } from '@/features/receipts/data/receiptCommands';
-import type { ReceiptCommands } from '@/features/receipts/data/receiptCommands';
-import { parseReceiptRow } from '@/features/receipts/data/receiptRow';
-import type { ReceiptRow } from '@/features/receipts/data/receiptRow';
+import {
+  createReceiptCommands,
+  type ReceiptCommands,
+} from '@/features/receipts/data/receiptCommands';
+import { parseReceiptRow, type ReceiptRow } from '@/features/receipts/data/receiptRow';
 import type { Database } from '@/infrastructure/database/Database';
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { createMemoryImageFiles } from '@/testing/memoryImageFiles';
 import { createSqliteConnection, createTestDatabase } from '@/testing/sqliteConnection';
 
-import { createSyncContext } from '../data/syncContext';
-import type { SyncContext } from '../data/syncContext';
+import { createSyncContext, type SyncContext } from '../data/syncContext';
 import { startUploadQueue } from '../data/uploadQueue';
 
 interface ProcessLifetime {

@@ -3,8 +3,7 @@ import { fakeApi } from '@/testing/api/fakeApi';
 import { setOnline } from '@/testing/network';
 
 import { advanceTime, FAULTS, LATENCY_MS } from './SimulatedNetwork';
-import { ignoreRejection, selectItem } from './userActions';
-import type { Step } from './userActions';
+import { ignoreRejection, selectItem, type Step } from './userActions';
 import { refreshReceipts } from '../data/refreshReceipts';
 
 export const ENVIRONMENT_ACTIONS = {

@@ -7,8 +7,7 @@ import { isUnsent } from '@/features/receipts/domain/receiptStatus';
 import { fakeApi } from '@/testing/api/fakeApi';
 
 import type { SimulatedDevice } from './SimulatedDevice';
-import { ACCOUNT_IDS } from './syncModel';
-import type { SyncModel, SyncSystem } from './syncModel';
+import { ACCOUNT_IDS, type SyncModel, type SyncSystem } from './syncModel';
 
 function assertNothingIsLost({ versions }: SyncModel, { serverWrites }: SyncSystem) {
   const storedAmounts = new Set(serverWrites.map(({ current }) => current.amountYen));

@@ -1,12 +1,10 @@
 import { restoreImage } from '@/features/receipts/data/receiptImages';
-import { hasConflict, isEditable } from '@/features/receipts/domain/receipt';
-import type { Receipt } from '@/features/receipts/domain/receipt';
+import { hasConflict, isEditable, type Receipt } from '@/features/receipts/domain/receipt';
 import { isUnsent } from '@/features/receipts/domain/receiptStatus';
 import { buildDraftInput, RECEIPT_VALUES } from '@/testing/receiptFactories';
 
 import type { SimulatedDevice } from './SimulatedDevice';
-import { ACCOUNT_IDS } from './syncModel';
-import type { SyncModel, SyncSystem, Version } from './syncModel';
+import { ACCOUNT_IDS, type SyncModel, type SyncSystem, type Version } from './syncModel';
 
 export interface Step {
   model: SyncModel;

@@ -18,9 +18,7 @@ export const AccountContext = createContext<AccountServices | null>(null);
 
 export function useAccountServices(): AccountServices {
   const services = use(AccountContext);
-  if (services === null) {
-    throw new Error('useAccountServices requires an AccountProvider ancestor');
-  }
+  if (services === null) throw new Error('useAccountServices requires an AccountProvider ancestor');
   return services;
 }
 

@@ -6,7 +6,7 @@ import { RotatingTip } from './RotatingTip';
 
 jest.useFakeTimers();
 
-it('cycles through the five guidelines', async () => {
+test('cycles through the five guidelines', async () => {
   render(
     <LocalizationProvider language="en">
       <RotatingTip isPaused={false} />

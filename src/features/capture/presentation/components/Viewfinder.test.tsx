@@ -10,19 +10,19 @@ function tapPreview(locationX, locationY) {
   });
 }
 
-it('shows the guide and a tip over the camera image', async () => {
+test('shows the guide and a tip over the camera image', async () => {
   await renderLiveCapture();
   expect(screen.getByTestId('receipt-guide')).toBeOnTheScreen();
   expect(screen.getByTestId('capture-tip')).toBeOnTheScreen();
 });
 
-it('disables the shutter until the camera is ready', async () => {
+test('disables the shutter until the camera is ready', async () => {
   await renderCapture({ status: 'starting' });
   await screen.findByTestId('camera-preview');
   expect(screen.getByRole('button', { name: 'Shutter' })).toBeDisabled();
 });
 
-it('waits for a restarted camera to be ready again', async () => {
+test('waits for a restarted camera to be ready again', async () => {
   const { camera } = await renderLiveCapture();
   await setAppState('background');
   camera.status = 'starting';
@@ -30,25 +30,25 @@ it('waits for a restarted camera to be ready again', async () => {
   expect(screen.getByRole('button', { name: 'Shutter' })).toBeDisabled();
 });
 
-it('focuses the camera at a tap', async () => {
+test('focuses the camera at a tap', async () => {
   const { camera } = await renderLiveCapture();
   tapPreview(120, 300);
   expect(camera.focusAtPoint).toHaveBeenCalledWith({ x: 120, y: 300 });
 });
 
-it('marks the focus point with a ring', async () => {
+test('marks the focus point with a ring', async () => {
   await renderLiveCapture();
   tapPreview(120, 300);
   expect(screen.getByTestId('focus-ring')).toHaveStyle({ left: 120, top: 300 });
 });
 
-it('turns the torch on', async () => {
+test('turns the torch on', async () => {
   await renderLiveCapture();
   await pressButton('Turn the light on');
   expect(screen.getByTestId('camera-preview')).toHaveProp('isTorchOn', true);
 });
 
-it('restarts with the torch off', async () => {
+test('restarts with the torch off', async () => {
   await renderLiveCapture();
   await pressButton('Turn the light on');
   await setAppState('background');
@@ -56,7 +56,7 @@ it('restarts with the torch off', async () => {
   expect(screen.getByTestId('camera-preview')).toHaveProp('isTorchOn', false);
 });
 
-it('zooms to 2×', async () => {
+test('zooms to 2×', async () => {
   await renderLiveCapture();
   fireEvent.press(screen.getByRole('radio', { name: '2× zoom' }));
   expect(screen.getByTestId('camera-preview')).toHaveProp('zoomFactor', 2);

@@ -28,13 +28,13 @@ function selectLibraryFile(bytes, size = PHOTO_SIZE) {
 }
 
 describe('the shutter', () => {
-  it('leads to Crop', async () => {
+  test('leads to Crop', async () => {
     await renderLiveCapture();
     await pressButton('Shutter');
     expect(await findDetectedCrop()).toBeOnTheScreen();
   });
 
-  it('gives haptic feedback', async () => {
+  test('gives haptic feedback', async () => {
     await renderLiveCapture();
     impactAsync.mockClear();
     await pressButton('Shutter');
@@ -42,7 +42,7 @@ describe('the shutter', () => {
     expect(impactAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('is disabled while capturing', async () => {
+  test('is disabled while capturing', async () => {
     const { camera } = await renderLiveCapture();
     let finishCapture;
     camera.takePhoto.mockReturnValue(new Promise((resolve) => (finishCapture = resolve)));
@@ -54,7 +54,7 @@ describe('the shutter', () => {
     await findDetectedCrop();
   });
 
-  it('takes one photo for a double tap', async () => {
+  test('takes one photo for a double tap', async () => {
     const { camera } = await renderLiveCapture();
     const shutter = screen.getByRole('button', { name: 'Shutter' });
     fireEvent.press(shutter);
@@ -63,7 +63,7 @@ describe('the shutter', () => {
     expect(camera.takePhoto).toHaveBeenCalledTimes(1);
   });
 
-  it("deletes the camera's file after normalising it", async () => {
+  test("deletes the camera's file after normalising it", async () => {
     const { account, camera } = await renderLiveCapture();
     const cameraUri = writeTestFile(drawReceiptPhoto());
     camera.takePhoto.mockResolvedValue({ uri: cameraUri });
@@ -72,7 +72,7 @@ describe('the shutter', () => {
     expect(account.imageFiles.deletedTemporaryUris).toEqual([cameraUri]);
   });
 
-  it('doubles the focal length of the draft at 2× zoom', async () => {
+  test('doubles the focal length of the draft at 2× zoom', async () => {
     const { account } = await renderLiveCapture();
     fireEvent.press(screen.getByRole('radio', { name: '2× zoom' }));
     await pressButton('Shutter');
@@ -82,7 +82,7 @@ describe('the shutter', () => {
     expect(await account.findReceipt(id)).toMatchObject({ focalLengthMm: 52 });
   });
 
-  it('reports a failed capture and stays usable', async () => {
+  test('reports a failed capture and stays usable', async () => {
     const { camera } = await renderLiveCapture();
     camera.takePhoto.mockRejectedValue(new Error('camera closed'));
     await pressButton('Shutter');
@@ -92,7 +92,7 @@ describe('the shutter', () => {
     ).toBeOnTheScreen();
   });
 
-  it('refuses to capture when storage is full', async () => {
+  test('refuses to capture when storage is full', async () => {
     const { account, camera } = await renderLiveCapture();
     account.imageFiles.isFull = true;
     await pressButton('Shutter');
@@ -102,14 +102,14 @@ describe('the shutter', () => {
 });
 
 describe('the photo library', () => {
-  it('leads to Crop', async () => {
+  test('leads to Crop', async () => {
     await renderLiveCapture();
     selectLibraryFile(drawReceiptPhoto());
     await pressButton('Choose from photos');
     expect(await findDetectedCrop()).toBeOnTheScreen();
   });
 
-  it('shows no error after a cancel', async () => {
+  test('shows no error after a cancel', async () => {
     await renderLiveCapture();
     let closePicker;
     launchImageLibraryAsync.mockReturnValue(new Promise((resolve) => (closePicker = resolve)));
@@ -120,14 +120,14 @@ describe('the photo library', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('refuses a 200 MP photo', async () => {
+  test('refuses a 200 MP photo', async () => {
     await renderLiveCapture();
     selectLibraryFile(drawReceiptPhoto(), { width: 12_240, height: 16_320 });
     await pressButton('Choose from photos');
     expect(await screen.findByText(/70 megapixels/)).toBeOnTheScreen();
   });
 
-  it('reports a file that is not an image', async () => {
+  test('reports a file that is not an image', async () => {
     await renderLiveCapture();
     selectLibraryFile(new Uint8Array([1, 2, 3]));
     await pressButton('Choose from photos');

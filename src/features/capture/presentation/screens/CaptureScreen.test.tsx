@@ -9,13 +9,13 @@ function queryPreview() {
 }
 
 describe('before the permission is requested', () => {
-  it('explains the purpose without prompting', async () => {
+  test('explains the purpose without prompting', async () => {
     const { camera } = await renderCapture({ permission: 'undetermined' });
     expect(await screen.findByText('Photograph your receipts')).toBeOnTheScreen();
     expect(camera.requestPermission).not.toHaveBeenCalled();
   });
 
-  it('starts the camera once it is granted', async () => {
+  test('starts the camera once it is granted', async () => {
     await renderCapture({ permission: 'undetermined' });
     await pressButton('Continue');
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
@@ -23,25 +23,25 @@ describe('before the permission is requested', () => {
 });
 
 describe('when the permission is denied', () => {
-  it('explains why the shutter is disabled', async () => {
+  test('explains why the shutter is disabled', async () => {
     await renderCapture({ permission: 'blocked' });
     expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Shutter' })).toBeDisabled();
   });
 
-  it('opens the system settings', async () => {
+  test('opens the system settings', async () => {
     const { services } = await renderCapture({ permission: 'blocked' });
     await pressButton('Open settings');
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('asks again where the system allows that', async () => {
+  test('asks again where the system allows that', async () => {
     await renderCapture({ permission: 'denied' });
     await pressButton('Ask me again');
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
   });
 
-  it('starts the camera on return from the settings', async () => {
+  test('starts the camera on return from the settings', async () => {
     const { camera } = await renderCapture({ permission: 'blocked' });
     await screen.findByText('Camera access is off');
     await setAppState('background');
@@ -52,13 +52,13 @@ describe('when the permission is denied', () => {
 });
 
 describe('without a camera', () => {
-  it('offers the photo library', async () => {
+  test('offers the photo library', async () => {
     await renderCapture({ status: 'unavailable' });
     await screen.findByText('Camera unavailable');
     expect(screen.getByRole('button', { name: 'Choose from photos' })).toBeEnabled();
   });
 
-  it('starts the camera again on Retry', async () => {
+  test('starts the camera again on Retry', async () => {
     const { camera } = await renderCapture({ status: 'unavailable' });
     await screen.findByText('Camera unavailable');
     camera.status = 'ready';
@@ -68,13 +68,13 @@ describe('without a camera', () => {
 });
 
 describe('the camera stops', () => {
-  it('in the background', async () => {
+  test('in the background', async () => {
     await renderLiveCapture();
     await setAppState('background');
     expect(queryPreview()).toBeNull();
   });
 
-  it('behind another tab', async () => {
+  test('behind another tab', async () => {
     await renderLiveCapture();
     fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
     await screen.findByText('Sign out');
@@ -82,7 +82,7 @@ describe('the camera stops', () => {
   });
 });
 
-it('opens Guidelines', async () => {
+test('opens Guidelines', async () => {
   await renderLiveCapture();
   await pressButton('Guidelines');
   expect(await screen.findByRole('heading', { name: 'Guidelines' })).toBeOnTheScreen();

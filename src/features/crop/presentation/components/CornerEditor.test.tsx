@@ -34,7 +34,7 @@ function getMagnifierOpacity() {
   return getAnimatedStyle(screen.getByTestId('magnifier', { includeHiddenElements: true })).opacity;
 }
 
-it('animates a handle to its detected corner', async () => {
+test('animates a handle to its detected corner', async () => {
   await renderDetectedCrop();
   await waitFor(() =>
     expect(getAnimatedStyle(getTopLeftHandle()).transform).toEqual([
@@ -44,34 +44,34 @@ it('animates a handle to its detected corner', async () => {
   );
 });
 
-it('moves a corner by the distance that the finger moves', async () => {
+test('moves a corner by the distance that the finger moves', async () => {
   await renderDetectedCrop();
   await dragCorner('topLeft', { x: -30, y: 20 });
   expectCornerAt('Top-left', 20, 25);
 });
 
-it('shows the magnifier once a handle is touched', async () => {
+test('shows the magnifier once a handle is touched', async () => {
   await renderDetectedCrop();
   expect(getMagnifierOpacity()).toBe(0);
   act(() => getByGestureTestId('corner-topLeft').handlers.onBegin({ absoluteX: 0, absoluteY: 0 }));
   await waitFor(() => expect(getMagnifierOpacity()).toBe(1));
 });
 
-it('rotates the corners with the photo', async () => {
+test('rotates the corners with the photo', async () => {
   await renderDetectedCrop();
   await dragCorner('bottomLeft', { x: -60, y: 0 });
   fireEvent.press(getButton('Rotate 90° clockwise'));
   expectCornerAt('Top-left', 20, 10);
 });
 
-it('follows the finger after a rotation', async () => {
+test('follows the finger after a rotation', async () => {
   await renderDetectedCrop();
   fireEvent.press(getButton('Rotate 90° clockwise'));
   await dragCorner('topLeft', { x: -30, y: 0 });
   expectCornerAt('Top-left', 10, 30);
 });
 
-it.each([
+test.each([
   ['moveUp', 30, 18],
   ['moveDown', 30, 22],
   ['moveLeft', 28, 20],
@@ -85,14 +85,14 @@ it.each([
 });
 
 describe('an invalid shape', () => {
-  it('disables Use when it is not convex', async () => {
+  test('disables Use when it is not convex', async () => {
     await renderDetectedCrop();
     await dragCorner('topLeft', { x: 100, y: 200 });
     expect(screen.getByText(/does not cross itself/)).toBeOnTheScreen();
     expect(getButton('Use')).toBeDisabled();
   });
 
-  it('disables Use when it covers less than 10% of the photo', async () => {
+  test('disables Use when it covers less than 10% of the photo', async () => {
     await renderDetectedCrop();
     await dragCorner('topLeft', { x: 0, y: 150 });
     await dragCorner('topRight', { x: 0, y: 150 });
@@ -100,7 +100,7 @@ describe('an invalid shape', () => {
     expect(getButton('Use')).toBeDisabled();
   });
 
-  it('enables Use again when it is corrected', async () => {
+  test('enables Use again when it is corrected', async () => {
     await renderDetectedCrop();
     await dragCorner('topLeft', { x: 100, y: 200 });
     await dragCorner('topLeft', { x: -100, y: -200 });
@@ -109,7 +109,7 @@ describe('an invalid shape', () => {
 });
 
 describe('on the UI thread', () => {
-  it('animations call only worklets', async () => {
+  test('animations call only worklets', async () => {
     await renderDetectedCrop();
     const hooks = [useAnimatedProps, useAnimatedStyle, useDerivedValue];
     const callbacks = hooks.flatMap((hook) => hook.mock.calls.map(([callback]) => callback));
@@ -117,7 +117,7 @@ describe('on the UI thread', () => {
     expect(callbacks.flatMap((callback) => findNonWorkletNames(callback))).toEqual([]);
   });
 
-  it('a drag leaves the thread only to report its result', async () => {
+  test('a drag leaves the thread only to report its result', async () => {
     await renderDetectedCrop();
     const { onBegin, onUpdate, onFinalize } = getByGestureTestId('corner-topLeft').handlers;
     const names = [onBegin, onUpdate, onFinalize].map((callback) => findNonWorkletNames(callback));

@@ -27,17 +27,17 @@ async function openCropFromRead(corners = PAPER_CORNERS) {
   return { account, receipt };
 }
 
-it('starts from the stored corners', async () => {
+test('starts from the stored corners', async () => {
   await openCropFromRead();
   expectCornerAt('Top-left', 30, 20);
 });
 
-it('restores the rotation', async () => {
+test('restores the rotation', async () => {
   await openCropFromRead(shiftCorners(PAPER_CORNERS, 1));
   expectCornerAt('Top-left', 20, 30);
 });
 
-it('replaces the flattened image and returns to Read', async () => {
+test('replaces the flattened image and returns to Read', async () => {
   const { account, receipt } = await openCropFromRead();
   fireEvent.press(getButton('Rotate 90° clockwise'));
   fireEvent.press(getButton('Use'));
@@ -50,7 +50,7 @@ it('replaces the flattened image and returns to Read', async () => {
   });
 });
 
-it('changes nothing on Cancel', async () => {
+test('changes nothing on Cancel', async () => {
   const { account, receipt } = await openCropFromRead();
   fireEvent.press(getButton('Rotate 90° clockwise'));
   fireEvent.press(getButton('Cancel'));
@@ -60,7 +60,7 @@ it('changes nothing on Cancel', async () => {
   expect(account.imageFiles.deletedTemporaryUris).toEqual([]);
 });
 
-it('says so when the original is missing', async () => {
+test('says so when the original is missing', async () => {
   const account = createTestAccount();
   const receipt = await account.addReceipt();
   await account.imageFiles.deleteFile(receipt.images.original);

@@ -22,7 +22,7 @@ async function saveDraft(account) {
 }
 
 describe('detection', () => {
-  it('disables Use while it runs', async () => {
+  test('disables Use while it runs', async () => {
     let finishDetection;
     await renderCrop(() => new Promise((resolve) => (finishDetection = resolve)));
     expect(screen.getByText('Finding the receipt…')).toBeOnTheScreen();
@@ -32,13 +32,13 @@ describe('detection', () => {
     await screen.findByRole('button', { name: 'Use', disabled: false });
   });
 
-  it('puts the handles on the detected corners', async () => {
+  test('puts the handles on the detected corners', async () => {
     await renderDetectedCrop();
     expectCornerAt('Top-left', 30, 20);
     expectCornerAt('Bottom-right', 70, 80);
   });
 
-  it.each([
+  test.each([
     ['finds no receipt', async () => ({ corners: null, hint: null })],
     ['fails', () => Promise.reject(new Error('detection failed'))],
   ])('asks to adjust handles that are 5%% inside the edges when it %s', async (_, analyzePhoto) => {
@@ -48,7 +48,7 @@ describe('detection', () => {
     expectCornerAt('Bottom-right', 95, 95);
   });
 
-  it.each([
+  test.each([
     ['blur', /looks blurred/],
     ['glare', /glare on the paper/],
     ['dark', /looks dark/],
@@ -61,13 +61,13 @@ describe('detection', () => {
 });
 
 describe('Retake', () => {
-  it('returns to Capture', async () => {
+  test('returns to Capture', async () => {
     await renderDetectedCrop();
     fireEvent.press(getButton('Retake'));
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
   });
 
-  it('deletes the photo', async () => {
+  test('deletes the photo', async () => {
     const { account, photo } = await renderDetectedCrop();
     fireEvent.press(getButton('Retake'));
     await screen.findByTestId('camera-preview');
@@ -76,13 +76,13 @@ describe('Retake', () => {
 });
 
 describe('Use', () => {
-  it('creates a draft and opens Read', async () => {
+  test('creates a draft and opens Read', async () => {
     const { account } = await renderDetectedCrop();
     const expected = { status: 'draft', corners: PAPER_CORNERS, focalLengthMm: 52 };
     expect(await saveDraft(account)).toMatchObject(expected);
   });
 
-  it('flattens with the dragged corners', async () => {
+  test('flattens with the dragged corners', async () => {
     const { account } = await renderDetectedCrop();
     await dragCorner('topRight', { x: 60, y: 0 });
     await dragCorner('bottomRight', { x: 60, y: 0 });
@@ -93,19 +93,19 @@ describe('Use', () => {
     });
   });
 
-  it('stores a rotation as the order of the corners', async () => {
+  test('stores a rotation as the order of the corners', async () => {
     const { account } = await renderDetectedCrop();
     fireEvent.press(getButton('Rotate 90° clockwise'));
     expect((await saveDraft(account)).corners).toEqual(shiftCorners(PAPER_CORNERS, 1));
   });
 
-  it('deletes the temporary photo', async () => {
+  test('deletes the temporary photo', async () => {
     const { account, photo } = await renderDetectedCrop();
     await saveDraft(account);
     expect(account.imageFiles.deletedTemporaryUris).toEqual([photo.uri]);
   });
 
-  it('cannot be pressed again while flattening', async () => {
+  test('cannot be pressed again while flattening', async () => {
     const { runWorklet } = await renderDetectedCrop();
     runWorklet.mockReturnValueOnce(new Promise(() => {}));
     fireEvent.press(getButton('Use'));
@@ -113,14 +113,14 @@ describe('Use', () => {
     expect(getButton('Use')).toBeDisabled();
   });
 
-  it('creates one draft for a double tap', async () => {
+  test('creates one draft for a double tap', async () => {
     const { account } = await renderDetectedCrop();
     fireEvent.press(getButton('Use'));
     await saveDraft(account);
     expect(await account.sync.queries.countReceipts(['draft'])).toBe(1);
   });
 
-  it('ignores Back while flattening', async () => {
+  test('ignores Back while flattening', async () => {
     const { account, runWorklet } = await renderDetectedCrop();
     runWorklet.mockReturnValueOnce(new Promise(() => {}));
     fireEvent.press(getButton('Use'));
@@ -130,7 +130,7 @@ describe('Use', () => {
     expect(account.imageFiles.deletedTemporaryUris).toEqual([]);
   });
 
-  it('can be repeated after flattening fails', async () => {
+  test('can be repeated after flattening fails', async () => {
     const { account, runWorklet } = await renderDetectedCrop();
     runWorklet.mockRejectedValueOnce(new Error('out of memory'));
     fireEvent.press(getButton('Use'));
@@ -138,7 +138,7 @@ describe('Use', () => {
     expect(await saveDraft(account)).toMatchObject({ status: 'draft' });
   });
 
-  it('names full storage as the cause', async () => {
+  test('names full storage as the cause', async () => {
     const { account } = await renderDetectedCrop();
     account.imageFiles.isFull = true;
     fireEvent.press(getButton('Use'));

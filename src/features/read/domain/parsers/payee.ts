@@ -6,8 +6,6 @@ const MAX_PAYEE_LENGTH = 100;
 export function parsePayee(text: string): ParseResult<string> {
   const payee = text.trim();
   if (payee === '') return { value: null, error: 'payeeMissing' };
-  if (Array.from(payee).length > MAX_PAYEE_LENGTH) {
-    return { value: null, error: 'payeeTooLong' };
-  }
+  if (Array.from(payee).length > MAX_PAYEE_LENGTH) return { value: null, error: 'payeeTooLong' };
   return { value: payee };
 }

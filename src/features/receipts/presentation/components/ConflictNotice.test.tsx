@@ -21,14 +21,14 @@ describe('changed on another device', () => {
   const editRemote = (server: FakeReceiptServer, id: string) =>
     server.editReceipt(id, { amountYen: 1800 });
 
-  it('shows both versions', async () => {
+  test('shows both versions', async () => {
     await renderConflict(editRemote);
 
     expect(await screen.findByTestId('local-version')).toHaveTextContent(/This device.*¥1,500/);
     expect(screen.getByTestId('remote-version')).toHaveTextContent(/Other device.*¥1,800/);
   });
 
-  it('overwrites the server with the local version when that is chosen', async () => {
+  test('overwrites the server with the local version when that is chosen', async () => {
     const { account, id } = await renderConflict(editRemote);
 
     fireEvent.press(await screen.findByRole('button', { name: 'Send this version' }));
@@ -36,7 +36,7 @@ describe('changed on another device', () => {
     await waitFor(() => expect(account.server.records.get(id)?.amountYen).toBe(1500));
   });
 
-  it('drops the local edits when the other version is chosen', async () => {
+  test('drops the local edits when the other version is chosen', async () => {
     const { account, id } = await renderConflict(editRemote);
 
     fireEvent.press(await screen.findByRole('button', { name: 'Keep the other version' }));
@@ -47,7 +47,7 @@ describe('changed on another device', () => {
   });
 });
 
-it('sends a receipt that another device deleted as a new one', async () => {
+test('sends a receipt that another device deleted as a new one', async () => {
   const { account } = await renderConflict((server, id) => server.deleteReceipt(id));
 
   fireEvent.press(await screen.findByRole('button', { name: 'Send as a new receipt' }));
@@ -58,7 +58,7 @@ it('sends a receipt that another device deleted as a new one', async () => {
 });
 
 describe('imported during an edit', () => {
-  it('lists only the edits that were not applied', async () => {
+  test('lists only the edits that were not applied', async () => {
     await renderConflict((server, id) => server.importReceipt(id));
 
     await screen.findByRole('heading', { name: 'Some edits were not applied' });
@@ -66,7 +66,7 @@ describe('imported during an edit', () => {
     expect(screen.queryByText('Payee')).toBeNull();
   });
 
-  it('removes the notice once it is acknowledged', async () => {
+  test('removes the notice once it is acknowledged', async () => {
     await renderConflict((server, id) => server.importReceipt(id));
 
     fireEvent.press(await screen.findByRole('button', { name: 'Got it' }));

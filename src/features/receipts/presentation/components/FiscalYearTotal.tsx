@@ -19,9 +19,7 @@ export function FiscalYearTotal(): ReactNode {
     ...ALL_RECEIPTS,
     period: { kind: 'fiscalYear', fiscalYear },
   });
-  if (!totals) {
-    return null;
-  }
+  if (!totals) return null;
   const eraYear = formatFiscalEraYear(fiscalYear, language) ?? '';
   const title = t('receipts.period.fiscalYearTotal', { year: fiscalYear, eraYear });
   const total = formatYen(totals.totalYen);

@@ -11,9 +11,7 @@ export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  if (isOnline) {
-    return null;
-  }
+  if (isOnline) return null;
   return (
     <View style={styles.background}>
       <ContentColumn>

@@ -61,9 +61,7 @@ export function ReceiptList({ filter, header, emptyState }: ReceiptListProps): R
     });
   }
 
-  if (!data) {
-    return error ? <LoadError error={error} onRetry={refetch} /> : <ReceiptListSkeleton />;
-  }
+  if (!data) return error ? <LoadError error={error} onRetry={refetch} /> : <ReceiptListSkeleton />;
   return (
     <FlashList
       ref={listRef}

@@ -3,14 +3,12 @@ import { act, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { setOnline } from '@/testing/network';
 import { renderAccountHook } from '@/testing/renderAccountHook';
-import { createTestAccount } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, type TestAccount } from '@/testing/testAccount';
 
 import { useReceiptImage } from './useReceiptImage';
 import { useReceipt } from './useReceiptQueries';
 import { createThumbnail } from '../../data/createThumbnail';
-import { NO_IMAGES } from '../../domain/receipt';
-import type { ImageKind, Receipt } from '../../domain/receipt';
+import { type ImageKind, NO_IMAGES, type Receipt } from '../../domain/receipt';
 
 jest.mock('../../data/createThumbnail', () => ({
   createThumbnail: jest.fn(async () => 'file:///cache/thumbnail.jpg'),

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getErrorCode } from '@/common/appError';
-import type { ErrorCode } from '@/common/appError';
+import { type ErrorCode, getErrorCode } from '@/common/appError';
 import { useAccountServices } from '@/features/auth/presentation/hooks/useAccount';
 
 import { findLocalImageUri, restoreImage } from '../../data/receiptImages';
@@ -28,15 +27,9 @@ export function useReceiptImage(receipt: ReceiptSummary, kind: ImageKind): Recei
   });
 
   const uri = localQuery.data ?? restoreQuery.data;
-  if (uri) {
-    return { status: 'ready', uri };
-  }
-  if (restoreQuery.isFetching) {
-    return { status: 'downloading' };
-  }
-  if (localQuery.isPending || restoreQuery.isPending) {
-    return { status: 'loading' };
-  }
+  if (uri) return { status: 'ready', uri };
+  if (restoreQuery.isFetching) return { status: 'downloading' };
+  if (localQuery.isPending || restoreQuery.isPending) return { status: 'loading' };
   return {
     status: 'unavailable',
     errorCode: restoreQuery.isError ? getErrorCode(restoreQuery.error) : 'image_missing',

@@ -3,8 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { setOnline } from '@/testing/network';
 import { renderAccountHook } from '@/testing/renderAccountHook';
 import { sockets } from '@/testing/socketMock';
-import { createTestAccount } from '@/testing/testAccount';
-import type { TestAccount } from '@/testing/testAccount';
+import { createTestAccount, type TestAccount } from '@/testing/testAccount';
 
 import { useFailedCount, useReceipt, useReceiptList, useReceiptTotals } from './useReceiptQueries';
 import { PAGE_SIZE } from '../../data/ReceiptQueries';

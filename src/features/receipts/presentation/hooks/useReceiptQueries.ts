@@ -1,15 +1,24 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useAccountServices } from '@/features/auth/presentation/hooks/useAccount';
 
-import { PAGE_SIZE } from '../../data/ReceiptQueries';
-import type { DuplicateCriteria, PageCursor, ReceiptQueries } from '../../data/ReceiptQueries';
+import {
+  type DuplicateCriteria,
+  PAGE_SIZE,
+  type PageCursor,
+  type ReceiptQueries,
+} from '../../data/ReceiptQueries';
 import type { FiscalYearTotals } from '../../domain/period';
 import type { Receipt, ReceiptSummary } from '../../domain/receipt';
 import type { ReceiptFilter, ReceiptTotals } from '../../domain/receiptFilter';
-import { UNSENT_STATUSES } from '../../domain/receiptStatus';
-import type { ReceiptStatus } from '../../domain/receiptStatus';
+import { type ReceiptStatus, UNSENT_STATUSES } from '../../domain/receiptStatus';
 import { getReceiptKey, RECEIPTS_KEY } from '../receiptQueryCache';
 
 /** For a single read inside an event handler. The hooks below update by themselves. */

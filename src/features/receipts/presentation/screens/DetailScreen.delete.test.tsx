@@ -21,7 +21,7 @@ function pressDelete() {
   return userEvent.press(screen.getByRole('button', { name: /^Delete/ }));
 }
 
-it.each([
+test.each([
   ['sent', /what was sent to the expense service/],
   ['imported', /Only the copy on this device/],
   ['queued', /has not been sent/],
@@ -36,7 +36,7 @@ it.each([
   );
 });
 
-it('keeps the receipt when the warning is cancelled', async () => {
+test('keeps the receipt when the warning is cancelled', async () => {
   const { account, id } = await renderDetail('sent', { isConfirmed: false });
 
   await pressDelete();
@@ -44,7 +44,7 @@ it('keeps the receipt when the warning is cancelled', async () => {
   expect(await account.findReceipt(id)).toMatchObject({ status: 'sent' });
 });
 
-it('deletes a sent receipt on the device and on the server', async () => {
+test('deletes a sent receipt on the device and on the server', async () => {
   const { account, id } = await renderDetail('sent');
 
   await pressDelete();
@@ -54,7 +54,7 @@ it('deletes a sent receipt on the device and on the server', async () => {
   expect(account.server.records.has(id)).toBe(false);
 });
 
-it('closes the screen after the deletion', async () => {
+test('closes the screen after the deletion', async () => {
   await renderDetail('sent');
 
   await pressDelete();
@@ -62,7 +62,7 @@ it('closes the screen after the deletion', async () => {
   expect(await screen.findByRole('tab', { name: 'Receipts' })).toBeOnTheScreen();
 });
 
-it('deletes only the local copy of an imported receipt', async () => {
+test('deletes only the local copy of an imported receipt', async () => {
   const { account, id } = await renderDetail('imported');
 
   await pressDelete();
@@ -72,7 +72,7 @@ it('deletes only the local copy of an imported receipt', async () => {
   expect(fakeApi.getRequests('DELETE /receipts/{id}')).toEqual([]);
 });
 
-it('keeps a sent receipt while offline, and says why', async () => {
+test('keeps a sent receipt while offline, and says why', async () => {
   setOnline(false);
   await renderDetail('sent');
 
@@ -82,7 +82,7 @@ it('keeps a sent receipt while offline, and says why', async () => {
   expect(screen.getByText('あおば文具店')).toBeOnTheScreen();
 });
 
-it('locks a receipt that was imported just before the deletion', async () => {
+test('locks a receipt that was imported just before the deletion', async () => {
   const { account, id } = await renderDetail('sent');
   account.server.importReceipt(id);
 

@@ -16,14 +16,14 @@ async function renderDetail(overrides: Partial<Receipt>, options = {}) {
 }
 
 describe('a sent receipt', () => {
-  it('shows the amount and the date with its era', async () => {
+  test('shows the amount and the date with its era', async () => {
     await renderDetail({ status: 'sent' }, { language: 'ja' });
 
     expect(screen.getByText('¥1,280')).toBeOnTheScreen();
     expect(screen.getByText('2024年(令和6年)5月12日 日曜日')).toBeOnTheScreen();
   });
 
-  it('shows the local times of its completed steps', async () => {
+  test('shows the local times of its completed steps', async () => {
     await renderDetail({ status: 'sent' });
 
     expect(screen.getByLabelText(/^Photo: May 1\d, \d+:\d\d$/)).toBeOnTheScreen();
@@ -31,7 +31,7 @@ describe('a sent receipt', () => {
     expect(screen.getByLabelText('Import: Not yet')).toBeOnTheScreen();
   });
 
-  it('opens in Read as a draft after "Edit and resend"', async () => {
+  test('opens in Read as a draft after "Edit and resend"', async () => {
     const { account, receipt } = await renderDetail({ status: 'sent' });
 
     fireEvent.press(screen.getByRole('button', { name: 'Edit and resend' }));
@@ -42,7 +42,7 @@ describe('a sent receipt', () => {
 });
 
 describe('an unsent receipt', () => {
-  it('says that it waits for the connection', async () => {
+  test('says that it waits for the connection', async () => {
     setOnline(false);
 
     await renderDetail({ status: 'queued' });
@@ -50,7 +50,7 @@ describe('an unsent receipt', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/sent once you reconnect/);
   });
 
-  it('does not show the upload time of an earlier revision', async () => {
+  test('does not show the upload time of an earlier revision', async () => {
     setOnline(false);
 
     await renderDetail({ status: 'queued', sentAt: '2024-05-12T03:00:00.000Z' });
@@ -58,7 +58,7 @@ describe('an unsent receipt', () => {
     expect(screen.getByLabelText('Upload: Not yet')).toBeOnTheScreen();
   });
 
-  it('cannot be edited while it is being sent', async () => {
+  test('cannot be edited while it is being sent', async () => {
     fakeApi.overrideRoute('POST /receipts/{id}/image', () => new Promise(() => {}));
 
     await renderDetail({ status: 'queued' });
@@ -67,7 +67,7 @@ describe('an unsent receipt', () => {
     expect(screen.queryByRole('button', { name: 'Edit and resend' })).toBeNull();
   });
 
-  it('can be retried after it has failed', async () => {
+  test('can be retried after it has failed', async () => {
     await renderDetail({ status: 'failed' });
 
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
@@ -76,14 +76,14 @@ describe('an unsent receipt', () => {
   });
 });
 
-it('locks an imported receipt', async () => {
+test('locks an imported receipt', async () => {
   await renderDetail({ status: 'imported' });
 
   expect(screen.getByText('Edit on the expense service')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit and resend' })).toBeNull();
 });
 
-it('shows the copy after "Send as a new receipt"', async () => {
+test('shows the copy after "Send as a new receipt"', async () => {
   await renderDetail({ status: 'failed', errorCode: 'receipt_deleted' });
 
   fireEvent.press(screen.getByRole('button', { name: 'Send as a new receipt' }));
@@ -91,14 +91,14 @@ it('shows the copy after "Send as a new receipt"', async () => {
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });
 
-it('says when the receipt no longer exists', async () => {
+test('says when the receipt no longer exists', async () => {
   await renderApp('Detail', { params: { receiptId: 'deleted-receipt' } });
 
   expect(await screen.findByText('This receipt was deleted')).toBeOnTheScreen();
 });
 
 describe('the image', () => {
-  it('opens full screen on a phone', async () => {
+  test('opens full screen on a phone', async () => {
     const { account, receipt } = await renderDetail({ status: 'sent' });
 
     fireEvent.press(await screen.findByRole('button', { name: 'Enlarge image' }));
@@ -107,7 +107,7 @@ describe('the image', () => {
     expect(screen.getByTestId('image-viewer')).toHaveProp('source', { uri });
   });
 
-  it('leaves full screen with Close', async () => {
+  test('leaves full screen with Close', async () => {
     await renderDetail({ status: 'sent' });
     fireEvent.press(await screen.findByRole('button', { name: 'Enlarge image' }));
 
@@ -116,14 +116,14 @@ describe('the image', () => {
     expect(screen.queryByTestId('image-viewer')).toBeNull();
   });
 
-  it('zooms in place on a tablet', async () => {
+  test('zooms in place on a tablet', async () => {
     await renderDetail({ status: 'sent' }, { isTablet: true });
 
     expect(await screen.findByLabelText('Receipt image')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Enlarge image' })).toBeNull();
   });
 
-  it('shows progress while it downloads', async () => {
+  test('shows progress while it downloads', async () => {
     fakeApi.overrideRoute('GET /receipts/{id}/image', () => new Promise(() => {}));
 
     await renderDetail({ status: 'sent', images: NO_IMAGES });
@@ -131,7 +131,7 @@ describe('the image', () => {
     expect(await screen.findByText('Loading the image')).toBeOnTheScreen();
   });
 
-  it('names the cause when it is unavailable', async () => {
+  test('names the cause when it is unavailable', async () => {
     setOnline(false);
 
     await renderDetail({ status: 'sent', images: NO_IMAGES });
@@ -140,7 +140,7 @@ describe('the image', () => {
     expect(screen.getByText('You are offline. Connect and try again.')).toBeOnTheScreen();
   });
 
-  it('downloads again after Retry', async () => {
+  test('downloads again after Retry', async () => {
     fakeApi.overrideRoute('GET /receipts/{id}/image', () => 'networkError');
     await renderDetail({ status: 'sent', images: NO_IMAGES });
     const retryButton = await screen.findByRole('button', { name: 'Retry' });

@@ -27,9 +27,7 @@ function DetailContent({ navigation, route }: RootScreenProps<'Detail'>): ReactN
   const { t } = useTranslation();
   const isTablet = useIsTablet();
   const { data: receipt, error, refetch } = useReceipt(route.params.receiptId);
-  if (receipt === undefined) {
-    return error && <LoadError error={error} onRetry={refetch} />;
-  }
+  if (receipt === undefined) return error && <LoadError error={error} onRetry={refetch} />;
   if (receipt === null) {
     return (
       <EmptyState

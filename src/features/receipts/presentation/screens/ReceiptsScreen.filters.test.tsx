@@ -41,27 +41,27 @@ function openPeriodPicker() {
   fireEvent.press(screen.getByRole('button', { name: 'Period: All time' }));
 }
 
-it('shows the count and total of the list', async () => {
+test('shows the count and total of the list', async () => {
   expect(await screen.findByText('4 receipts · ¥8,620')).toBeOnTheScreen();
 });
 
-it('shows the total of the current fiscal year', async () => {
+test('shows the total of the current fiscal year', async () => {
   expect(await screen.findByLabelText(/^FY\d{4} total: ¥600$/)).toBeOnTheScreen();
 });
 
-it('lists only unsent receipts under Unsent', async () => {
+test('lists only unsent receipts under Unsent', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Unsent 1' }));
 
   await expectPayees(['ワカバ交通']);
 });
 
-it('lists sent and imported receipts under Sent', async () => {
+test('lists sent and imported receipts under Sent', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Sent' }));
 
   await expectPayees(['中央駐車場', 'ひので書房', 'あおば文具店']);
 });
 
-it.each([
+test.each([
   ['a katakana payee by hiragana', 'わかば', 'ワカバ交通'],
   ['an amount by full-width digits', '４，４００', 'ひので書房'],
 ])('finds %s', async (_description, searchText, expectedPayee) => {
@@ -70,7 +70,7 @@ it.each([
   await expectPayees([expectedPayee]);
 });
 
-it('restores the list when the search text is cleared', async () => {
+test('restores the list when the search text is cleared', async () => {
   typeSearchText('ひので');
   await expectPayees(['ひので書房']);
 
@@ -79,13 +79,13 @@ it('restores the list when the search text is cleared', async () => {
   expect(await screen.findByText('あおば文具店')).toBeOnTheScreen();
 });
 
-it('says when nothing matches', async () => {
+test('says when nothing matches', async () => {
   typeSearchText('みどり');
 
   expect(await screen.findByText('No matching receipts')).toBeOnTheScreen();
 });
 
-it('resets the filter from the empty state', async () => {
+test('resets the filter from the empty state', async () => {
   typeSearchText('みどり');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Show all receipts' }));
@@ -93,7 +93,7 @@ it('resets the filter from the empty state', async () => {
   expect(await screen.findByText('4 receipts · ¥8,620')).toBeOnTheScreen();
 });
 
-it('resets the filter after a visit to Capture', async () => {
+test('resets the filter after a visit to Capture', async () => {
   typeSearchText('みどり');
   await expectPayees([]);
 
@@ -103,14 +103,14 @@ it('resets the filter after a visit to Capture', async () => {
   await expectPayees(ALL_PAYEES);
 });
 
-it('shows the count and total of each period in the picker', async () => {
+test('shows the count and total of each period in the picker', async () => {
   openPeriodPicker();
 
   const option = await screen.findByRole('radio', { name: /FY2024 \(Reiwa 6\)/ });
   expect(option).toHaveTextContent(/2 receipts · ¥6,740/);
 });
 
-it('filters by a fiscal year that starts in April', async () => {
+test('filters by a fiscal year that starts in April', async () => {
   openPeriodPicker();
 
   fireEvent.press(await screen.findByRole('radio', { name: /FY2024/ }));
@@ -118,7 +118,7 @@ it('filters by a fiscal year that starts in April', async () => {
   await expectPayees(['ワカバ交通', 'ひので書房']);
 });
 
-it('filters by a month', async () => {
+test('filters by a month', async () => {
   openPeriodPicker();
 
   fireEvent.press(await screen.findByRole('radio', { name: /March 2024/ }));

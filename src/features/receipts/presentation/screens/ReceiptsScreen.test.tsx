@@ -23,7 +23,7 @@ function getRefreshControl() {
 }
 
 describe('loading', () => {
-  it('shows a skeleton until the first page is read', async () => {
+  test('shows a skeleton until the first page is read', async () => {
     jest.spyOn(account.sync.queries, 'listPage').mockReturnValue(new Promise(() => {}));
 
     await renderApp('Receipts', { account });
@@ -31,13 +31,13 @@ describe('loading', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading receipts' })).toBeOnTheScreen();
   });
 
-  it('shows the empty message for an account without receipts', async () => {
+  test('shows the empty message for an account without receipts', async () => {
     await renderApp('Receipts', { account });
 
     expect(await screen.findByText('No receipts yet. Tap Capture to start.')).toBeOnTheScreen();
   });
 
-  it('offers a retry when the database cannot be read', async () => {
+  test('offers a retry when the database cannot be read', async () => {
     await account.addReceipt();
     jest.spyOn(account.sync.queries, 'listPage').mockRejectedValueOnce(new Error('disk I/O error'));
     await renderApp('Receipts', { account });
@@ -47,7 +47,7 @@ describe('loading', () => {
     expect(await findRow()).toBeOnTheScreen();
   });
 
-  it('loads the next page at the end of the list', async () => {
+  test('loads the next page at the end of the list', async () => {
     await account.addReceipt({ payee: 'ひので書房' });
     for (let index = 0; index < PAGE_SIZE; index += 1) {
       await account.addReceipt();
@@ -61,7 +61,7 @@ describe('loading', () => {
 });
 
 describe('rows', () => {
-  it('names the payee, amount, date and status', async () => {
+  test('names the payee, amount, date and status', async () => {
     await account.addReceipt({ status: 'sent' });
 
     await renderApp('Receipts', { account, language: 'ja' });
@@ -71,7 +71,7 @@ describe('rows', () => {
     );
   });
 
-  it('names the missing values of an empty draft', async () => {
+  test('names the missing values of an empty draft', async () => {
     await account.addReceipt({ amountYen: null, receiptDate: null, payee: null });
 
     await renderApp('Receipts', { account });
@@ -79,7 +79,7 @@ describe('rows', () => {
     expect(await screen.findByLabelText('No payee, No amount, No date, Draft')).toBeOnTheScreen();
   });
 
-  it('shows the thumbnail file and not the full image', async () => {
+  test('shows the thumbnail file and not the full image', async () => {
     const { images } = await account.addReceipt();
 
     await renderApp('Receipts', { account });
@@ -90,7 +90,7 @@ describe('rows', () => {
     ).toHaveProp('source', [{ uri }]);
   });
 
-  it.each([
+  test.each([
     ['draft', 'Draft'],
     ['queued', 'Queued'],
     ['sent', 'Sent'],
@@ -105,7 +105,7 @@ describe('rows', () => {
     expect(await findRow()).toHaveTextContent(label, { exact: false });
   });
 
-  it('flags edits that an import left unapplied', async () => {
+  test('flags edits that an import left unapplied', async () => {
     await account.addReceipt({ status: 'imported', unappliedEdits: { isRecropped: true } });
 
     await renderApp('Receipts', { account });
@@ -113,7 +113,7 @@ describe('rows', () => {
     expect(await screen.findByText('Some edits were not applied')).toBeOnTheScreen();
   });
 
-  it('shows the sending badge during the upload', async () => {
+  test('shows the sending badge during the upload', async () => {
     fakeApi.overrideRoute('POST /receipts/{id}/image', () => new Promise(() => {}));
     await account.addReceipt({ status: 'queued' });
 
@@ -122,7 +122,7 @@ describe('rows', () => {
     expect(await screen.findByText('Sending')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['draft', 'Check the details'],
     ['failed', 'Check the details'],
     ['queued', 'Receipt details'],
@@ -140,7 +140,7 @@ describe('rows', () => {
 });
 
 describe('a failed receipt', () => {
-  it('shows the cause', async () => {
+  test('shows the cause', async () => {
     await account.addReceipt({ status: 'failed', errorCode: 'upload_refused' });
 
     await renderApp('Receipts', { account });
@@ -148,7 +148,7 @@ describe('a failed receipt', () => {
     expect(await screen.findByText('The server did not accept the image.')).toBeOnTheScreen();
   });
 
-  it('is sent after Retry', async () => {
+  test('is sent after Retry', async () => {
     await account.addReceipt({ status: 'failed' });
     await renderApp('Receipts', { account });
 
@@ -157,7 +157,7 @@ describe('a failed receipt', () => {
     expect(await screen.findByRole('button', { name: /あおば文具店.*Sent$/ })).toBeOnTheScreen();
   });
 
-  it('leads to the decision when the cause is a conflict', async () => {
+  test('leads to the decision when the cause is a conflict', async () => {
     await account.addReceipt({ status: 'failed', errorCode: 'receipt_deleted' });
     await renderApp('Receipts', { account });
 
@@ -168,7 +168,7 @@ describe('a failed receipt', () => {
 });
 
 describe('synchronization', () => {
-  it('shows a banner while the device is offline', async () => {
+  test('shows a banner while the device is offline', async () => {
     await renderApp('Receipts', { account });
 
     act(() => setOnline(false));
@@ -176,7 +176,7 @@ describe('synchronization', () => {
     expect(await screen.findByText(/^You are offline/)).toBeOnTheScreen();
   });
 
-  it('polls the statuses when the tab gains focus', async () => {
+  test('polls the statuses when the tab gains focus', async () => {
     const { id } = await account.addReceipt({ status: 'sent' });
     await renderApp('Receipts', { account });
     await findRow();
@@ -188,7 +188,7 @@ describe('synchronization', () => {
     expect(await screen.findByText('Imported')).toBeOnTheScreen();
   });
 
-  it('fetches receipts from another device on pull to refresh', async () => {
+  test('fetches receipts from another device on pull to refresh', async () => {
     await renderApp('Receipts', { account });
     await screen.findByText(/^No receipts yet/);
     account.addRemoteReceipt({ payee: '若葉交通' });
@@ -198,7 +198,7 @@ describe('synchronization', () => {
     expect(await screen.findByText('若葉交通')).toBeOnTheScreen();
   });
 
-  it('shows the indicator while a refresh runs', async () => {
+  test('shows the indicator while a refresh runs', async () => {
     await renderApp('Receipts', { account });
     await screen.findByText(/^No receipts yet/);
     fakeApi.overrideRoute('GET /receipts', () => new Promise(() => {}));
@@ -208,7 +208,7 @@ describe('synchronization', () => {
     await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(true));
   });
 
-  it('reports a failed refresh', async () => {
+  test('reports a failed refresh', async () => {
     await renderApp('Receipts', { account });
     await screen.findByText(/^No receipts yet/);
     fakeApi.overrideRoute('GET /receipts', () => 'networkError');

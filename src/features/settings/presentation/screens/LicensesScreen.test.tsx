@@ -12,13 +12,13 @@ jest.mock('../../data/generated/licenses.json', () => ({
 
 beforeEach(() => renderApp('Licenses'));
 
-it('lists each package with its version and licence', async () => {
+test('lists each package with its version and licence', async () => {
   const row = await screen.findByRole('button', { name: /first-package/ });
 
   expect(row).toHaveTextContent(/1\.2\.0 · MIT/);
 });
 
-it('shows the licence text in unwrapped paragraphs', async () => {
+test('shows the licence text in unwrapped paragraphs', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /first-package/ }));
 
   expect(screen.getByText(/^Example licence/)).toHaveProp(
@@ -27,7 +27,7 @@ it('shows the licence text in unwrapped paragraphs', async () => {
   );
 });
 
-it('says when a package has no licence file', async () => {
+test('says when a package has no licence file', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /second-package/ }));
 
   expect(screen.getByText(/does not include the full text/)).toBeOnTheScreen();

@@ -12,7 +12,7 @@ jest.mock('@/infrastructure/config/environment', () => ({
   APP_VERSION: '2.3.4',
 }));
 
-it('shows the name, role and assembly of the account', async () => {
+test('shows the name, role and assembly of the account', async () => {
   await renderApp('Settings', { account: createTestAccount({ account: STAFF_ACCOUNT }) });
 
   expect(screen.getByText('佐藤 一郎')).toBeOnTheScreen();
@@ -20,13 +20,13 @@ it('shows the name, role and assembly of the account', async () => {
   expect(screen.getByText('若葉市議会')).toBeOnTheScreen();
 });
 
-it('shows the app version', async () => {
+test('shows the app version', async () => {
   await renderApp('Settings');
 
   expect(screen.getByText('Reshipa 2.3.4')).toBeOnTheScreen();
 });
 
-it('changes the language', async () => {
+test('changes the language', async () => {
   await renderApp('Settings');
   await pressButton(/^Language/);
 
@@ -35,7 +35,7 @@ it('changes the language', async () => {
   expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
 });
 
-it('changes the appearance', async () => {
+test('changes the appearance', async () => {
   await renderApp('Settings');
   await pressButton(/^Appearance/);
 
@@ -44,7 +44,7 @@ it('changes the appearance', async () => {
   expect(screen.getByText('山田 花子')).toHaveStyle({ color: THEMES.dark.colors.text });
 });
 
-it.each(['Guidelines', 'Support', 'Feedback', 'Licences'])('opens %s', async (name) => {
+test.each(['Guidelines', 'Support', 'Feedback', 'Licences'])('opens %s', async (name) => {
   await renderApp('Settings');
 
   await pressButton(name);
@@ -64,7 +64,7 @@ describe('sign out', () => {
     return { request, findReceipt: () => account.findReceipt(id) };
   }
 
-  it('warns about unsent receipts', async () => {
+  test('warns about unsent receipts', async () => {
     const { request } = await pressSignOut({ hasDraft: true, isConfirmed: false });
 
     expect(request).toMatchObject({
@@ -73,20 +73,20 @@ describe('sign out', () => {
     });
   });
 
-  it('asks without a warning when everything is sent', async () => {
+  test('asks without a warning when everything is sent', async () => {
     const { request } = await pressSignOut({ hasDraft: false, isConfirmed: false });
 
     expect(request).toMatchObject({ title: 'Sign out?', confirmLabel: 'Sign out' });
   });
 
-  it('changes nothing when the warning is cancelled', async () => {
+  test('changes nothing when the warning is cancelled', async () => {
     const { findReceipt } = await pressSignOut({ hasDraft: true, isConfirmed: false });
 
     expect(await findReceipt()).toMatchObject({ status: 'draft' });
     expect(fakeApi.getRequests('DELETE /auth/session')).toEqual([]);
   });
 
-  it('discards unsent receipts and ends the session when the warning is confirmed', async () => {
+  test('discards unsent receipts and ends the session when the warning is confirmed', async () => {
     const { findReceipt } = await pressSignOut({ hasDraft: true, isConfirmed: true });
 
     await waitFor(() => expect(fakeApi.getRequests('DELETE /auth/session')).toHaveLength(1));

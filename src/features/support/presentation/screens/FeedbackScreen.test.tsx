@@ -9,13 +9,13 @@ function selectFourStars() {
   return userEvent.press(screen.getByRole('radio', { name: '4 stars, Satisfied' }));
 }
 
-it('starts without a rating', async () => {
+test('starts without a rating', async () => {
   await renderApp('Feedback');
 
   expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(5);
 });
 
-it('requires a rating', async () => {
+test('requires a rating', async () => {
   await renderApp('Feedback');
 
   await pressButton('Send');
@@ -23,7 +23,7 @@ it('requires a rating', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Choose a rating.');
 });
 
-it('sends one request with the rating and the comment', async () => {
+test('sends one request with the rating and the comment', async () => {
   await renderApp('Feedback');
   await selectFourStars();
   await userEvent.paste(screen.getByLabelText('Comment (optional)'), '便利です');
@@ -36,7 +36,7 @@ it('sends one request with the rating and the comment', async () => {
   ]);
 });
 
-it('disables Send while the request runs', async () => {
+test('disables Send while the request runs', async () => {
   fakeApi.overrideRoute('POST /feedback', () => new Promise(() => {}));
   await renderApp('Feedback');
   await selectFourStars();
@@ -46,7 +46,7 @@ it('disables Send while the request runs', async () => {
   expect(await screen.findByRole('button', { name: 'Send', busy: true })).toBeDisabled();
 });
 
-it('closes without a confirmation after success', async () => {
+test('closes without a confirmation after success', async () => {
   const { services } = await renderApp('Feedback');
   await selectFourStars();
 
@@ -56,7 +56,7 @@ it('closes without a confirmation after success', async () => {
   expect(services.dialogs.confirmDestructiveAction).not.toHaveBeenCalled();
 });
 
-it('stays filled and offers a retry after a failure', async () => {
+test('stays filled and offers a retry after a failure', async () => {
   setOnline(false);
   await renderApp('Feedback');
   await selectFourStars();
@@ -69,7 +69,7 @@ it('stays filled and offers a retry after a failure', async () => {
   expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('便利です');
 });
 
-it('hides Retry when the input is discarded', async () => {
+test('hides Retry when the input is discarded', async () => {
   setOnline(false);
   await renderApp('Feedback');
   await selectFourStars();

@@ -17,11 +17,11 @@ function getRequestBodies() {
 describe('FAQ', () => {
   beforeEach(() => renderApp('Support'));
 
-  it('has at least eight questions', () => {
+  test('has at least eight questions', () => {
     expect(screen.getAllByRole('button', { expanded: false }).length).toBeGreaterThanOrEqual(8);
   });
 
-  it('shows an answer when its question is pressed', async () => {
+  test('shows an answer when its question is pressed', async () => {
     await pressButton('Do I need to keep the paper receipt?');
 
     expect(screen.getByText(/^Yes, keep it after sending/)).toBeOnTheScreen();
@@ -31,14 +31,14 @@ describe('FAQ', () => {
 describe('contact form', () => {
   beforeEach(() => renderApp('Support'));
 
-  it('leaves the text to the input method', () => {
+  test('leaves the text to the input method', () => {
     fillForm({ subject: 'そうしん' });
 
     const { value, defaultValue, maxLength } = screen.getByLabelText('Subject').props;
     expect([value, defaultValue, maxLength]).toEqual([undefined, undefined, undefined]);
   });
 
-  it('refuses fields that hold only white space', async () => {
+  test('refuses fields that hold only white space', async () => {
     fillForm({ subject: '\u3000', body: ' \n' });
 
     await pressButton('Send');
@@ -48,7 +48,7 @@ describe('contact form', () => {
     expect(getRequestBodies()).toEqual([]);
   });
 
-  it('names the limit and the length of a text that is too long', async () => {
+  test('names the limit and the length of a text that is too long', async () => {
     fillForm({ subject: '𠮷'.repeat(201) });
 
     await pressButton('Send');
@@ -56,7 +56,7 @@ describe('contact form', () => {
     expect(await screen.findByText('Use at most 200 characters (now 201).')).toBeOnTheScreen();
   });
 
-  it('disables Send while the request runs', async () => {
+  test('disables Send while the request runs', async () => {
     fakeApi.overrideRoute('POST /support', () => new Promise(() => {}));
     fillForm();
 
@@ -65,7 +65,7 @@ describe('contact form', () => {
     expect(await screen.findByRole('button', { name: 'Send', busy: true })).toBeDisabled();
   });
 
-  it('sends the trimmed values', async () => {
+  test('sends the trimmed values', async () => {
     fillForm({ subject: ' 件名 ', body: '内容\n' });
 
     await pressButton('Send');
@@ -74,7 +74,7 @@ describe('contact form', () => {
     expect(getRequestBodies()).toEqual([{ id: expect.any(String), subject: '件名', body: '内容' }]);
   });
 
-  it('repeats the same id and values when Retry follows a failure', async () => {
+  test('repeats the same id and values when Retry follows a failure', async () => {
     fakeApi.overrideRoute('POST /support', () => 'timeout');
     fillForm();
     await pressButton('Send');
@@ -90,7 +90,7 @@ describe('contact form', () => {
 });
 
 describe('Back', () => {
-  it.each([
+  test.each([
     { title: 'closes an empty form', hasInput: false, isConfirmed: false, isOpen: false },
     { title: 'keeps the input on cancel', hasInput: true, isConfirmed: false, isOpen: true },
     { title: 'discards the input on confirm', hasInput: true, isConfirmed: true, isOpen: false },
