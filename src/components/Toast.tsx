@@ -35,11 +35,15 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({ variant, message, action }: ToastOptions): ReactNode {
   const { variants } = useTheme();
 
   function handleActionPress(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 

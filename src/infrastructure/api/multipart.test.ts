@@ -1,13 +1,21 @@
 import { MULTIPART_OPTIONS } from './multipart';
 
-test('appends a file descriptor unchanged, numbers as text, and no undefined value', () => {
-  const append = jest.spyOn(FormData.prototype, 'append').mockImplementation();
+function listAppendedParts(body: object) {
+  const append = jest.spyOn(FormData.prototype, 'append').mockClear().mockImplementation();
+  MULTIPART_OPTIONS.bodySerializer(body);
+  return append.mock.calls;
+}
+
+test('appends a file descriptor unchanged', () => {
   const image = { uri: 'file:///receipt.jpg', name: 'receipt.jpg', type: 'image/jpeg' };
 
-  MULTIPART_OPTIONS.bodySerializer({ image, x: 0, imageId: undefined });
+  expect(listAppendedParts({ image })).toEqual([['image', image]]);
+});
 
-  expect(append.mock.calls).toEqual([
-    ['image', image],
-    ['x', '0'],
-  ]);
+test('appends a number as text', () => {
+  expect(listAppendedParts({ x: 0 })).toEqual([['x', '0']]);
+});
+
+test('omits an undefined value', () => {
+  expect(listAppendedParts({ imageId: undefined })).toEqual([]);
 });

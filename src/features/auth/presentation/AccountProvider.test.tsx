@@ -18,13 +18,20 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('a 401 expires the session and keeps the drafts', async () => {
-  const { id } = await account.addReceipt();
+test('a 401 expires the session', async () => {
   fakeApi.expireSessions();
 
   await renderAccountHook(account, useAccount);
 
   expect(useSessionStore.getState()).toEqual({ status: 'signedOut', isExpired: true });
+});
+
+test('a 401 keeps the drafts', async () => {
+  const { id } = await account.addReceipt();
+  fakeApi.expireSessions();
+
+  await renderAccountHook(account, useAccount);
+
   expect(await account.findReceipt(id)).toMatchObject({ status: 'draft' });
 });
 

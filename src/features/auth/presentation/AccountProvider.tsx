@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { deleteOrphanedImages } from '@/features/receipts/data/imageStorage';
@@ -7,6 +7,7 @@ import { updateReceiptQueries } from '@/features/receipts/presentation/receiptQu
 import { startLiveUpdates } from '@/features/sync/data/liveUpdates';
 import { createSyncContext } from '@/features/sync/data/syncContext';
 import { startUploadQueue } from '@/features/sync/data/uploadQueue';
+import { createQueryClient } from '@/infrastructure/api/createQueryClient';
 import type { Database } from '@/infrastructure/database/Database';
 import { type AppServices, useAppServices } from '@/infrastructure/device/AppServices';
 
@@ -21,18 +22,6 @@ interface AccountProviderProps {
   database: Database;
   session: Session;
   children: ReactNode;
-}
-
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // Queries read SQLite, so they run offline and stay fresh until the store reports a change.
-      // With `gcTime` 0, a screen that opens never starts from an outdated result.
-      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
-      // A pending mutation restarts this timer until it settles, so 0 would be a busy loop.
-      mutations: { networkMode: 'always', gcTime: 1_000 },
-    },
-  });
 }
 
 function createAccountServices(

@@ -62,7 +62,9 @@ describe('replaceCrop', () => {
     const { id } = await account.addReceipt();
     fillStorageAfterOneFile();
 
-    await expect(account.commands.replaceCrop(id, recropInput)).rejects.toThrow();
+    await expect(account.commands.replaceCrop(id, recropInput)).rejects.toMatchObject({
+      code: 'storage_full',
+    });
 
     expect(listFileContents()).toEqual(['original', 'reading', 'upload', 'thumbnail']);
   });

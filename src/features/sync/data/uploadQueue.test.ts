@@ -45,13 +45,16 @@ test('sends a confirmed receipt', async () => {
   expect(account.server.records.get(id)).toMatchObject({ ...RECEIPT_VALUES, revision: 1 });
 });
 
-test('sends the image before the record, each with a 15 s timeout', async () => {
+test('sends the image before the record', async () => {
   await confirmNewReceipt();
 
-  expect(fakeApi.requests).toMatchObject([
-    { route: UPLOAD_ROUTE, timeout: 15_000 },
-    { route: PUT_ROUTE, timeout: 15_000 },
-  ]);
+  expect(fakeApi.requests.map(({ route }) => route)).toEqual([UPLOAD_ROUTE, PUT_ROUTE]);
+});
+
+test('gives each request a 15 s timeout', async () => {
+  await confirmNewReceipt();
+
+  expect(fakeApi.requests.map(({ timeout }) => timeout)).toEqual([15_000, 15_000]);
 });
 
 test('sends one receipt at a time', async () => {

@@ -70,11 +70,17 @@ describe('a tap', () => {
     ]);
   });
 
-  test("releases the band's file and native images", async () => {
+  test("deletes the band's file", async () => {
     const { account } = await renderWithAmountSelected();
     await tapImage();
 
     expect(account.imageFiles.deletedTemporaryUris).toEqual([getRequestBodies()[0].image]);
+  });
+
+  test('releases every native image', async () => {
+    await renderWithAmountSelected();
+    await tapImage();
+
     expect(unreleasedObjects.size).toBe(0);
   });
 

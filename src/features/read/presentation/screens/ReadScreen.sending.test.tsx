@@ -25,12 +25,18 @@ describe('Confirm', () => {
     expect(account.server.records.get(receipt.id)).toMatchObject(RECEIPT_VALUES);
   });
 
-  test('gives haptic feedback and shows a check mark', async () => {
+  test('gives haptic feedback', async () => {
     await renderRead();
     jest.mocked(Haptics.notificationAsync).mockClear();
     await pressButton(CONFIRM);
 
     expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
+  });
+
+  test('shows a check mark', async () => {
+    await renderRead();
+    await pressButton(CONFIRM);
+
     expect(screen.getByText('Queued for sending')).toBeOnTheScreen();
   });
 

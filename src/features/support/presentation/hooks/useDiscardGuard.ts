@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import Toast from 'react-native-toast-message';
 
+import { hideToast } from '@/components/Toast';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
@@ -18,7 +18,7 @@ export function useDiscardGuard(hasUnsentInput: boolean): void {
     });
     if (isConfirmed) {
       // The Retry button of a visible toast would send the discarded input.
-      Toast.hide();
+      hideToast();
       navigation.dispatch(data.action);
     }
   });
