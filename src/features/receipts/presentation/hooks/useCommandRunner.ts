@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { showToast } from '@/components/Toast';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
@@ -18,7 +17,7 @@ interface CommandRunner {
 export function useCommandRunner(): CommandRunner {
   const { t } = useTranslation();
   const commands = useReceiptCommands();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useExclusiveMutation({
     mutationFn: (call: CommandCall) => call(commands),
     onError: (error) => showToast({ variant: 'error', message: getErrorMessage(error, t) }),
   });

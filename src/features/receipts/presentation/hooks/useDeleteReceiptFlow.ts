@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { showToast } from '@/components/Toast';
 import { useAppServices } from '@/infrastructure/device/AppServices';
@@ -40,11 +41,18 @@ export function useDeleteReceiptFlow(): DeleteReceiptFlow {
     mutationFn: ({ id, status }: Receipt) =>
       status === 'imported' ? commands.deleteLocalCopy(id) : commands.deleteReceipt(id),
   });
+  // A second press can arrive before the dialog covers the button.
+  const isDialogOpen = useRef(false);
 
   async function requestDelete(receipt: Receipt): Promise<boolean> {
-    if (!(await dialogs.confirmDestructiveAction(createConfirmationRequest(receipt, t)))) {
-      return false;
-    }
+    if (isDialogOpen.current) return false;
+    isDialogOpen.current = true;
+    const isConfirmed = await dialogs.confirmDestructiveAction(
+      createConfirmationRequest(receipt, t),
+    );
+    isDialogOpen.current = false;
+    if (!isConfirmed) return false;
+
     try {
       await deleteReceipt(receipt);
     } catch (error) {

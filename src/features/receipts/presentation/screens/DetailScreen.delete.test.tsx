@@ -36,6 +36,16 @@ test.each([
   );
 });
 
+test('opens one warning for a double tap', async () => {
+  const { dialogs } = await renderDetail('sent');
+  dialogs.confirmDestructiveAction.mockReturnValue(new Promise(() => {}));
+
+  await pressDelete();
+  await pressDelete();
+
+  expect(dialogs.confirmDestructiveAction).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the receipt when the warning is cancelled', async () => {
   const { account, id } = await renderDetail('sent', { isConfirmed: false });
 

@@ -39,6 +39,17 @@ describe('a sent receipt', () => {
     expect(await screen.findByRole('button', { name: 'Confirm and send' })).toBeOnTheScreen();
     expect(await account.findReceipt(receipt.id)).toMatchObject({ status: 'draft' });
   });
+
+  test('shows no error after a double tap on "Edit and resend"', async () => {
+    await renderDetail({ status: 'sent' });
+    const editButton = screen.getByRole('button', { name: 'Edit and resend' });
+
+    fireEvent.press(editButton);
+    fireEvent.press(editButton);
+
+    await screen.findByRole('button', { name: 'Confirm and send' });
+    expect(screen.queryByText(/status of this receipt has changed/)).toBeNull();
+  });
 });
 
 describe('an unsent receipt', () => {

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { showToast } from '@/components/Toast';
 import { useSignOut } from '@/features/auth/presentation/hooks/useAccount';
 import { UNSENT_STATUSES } from '@/features/receipts/domain/receiptStatus';
 import { useReceiptQueries } from '@/features/receipts/presentation/hooks/useReceiptQueries';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
@@ -29,7 +28,7 @@ export function useSignOutFlow(): () => void {
     }
   }
 
-  const { mutate } = useMutation({
+  const { mutate } = useExclusiveMutation<void, void>({
     mutationFn: confirmAndSignOut,
     onError: (error) => {
       const message = t('settings.signOut.failed', { reason: getErrorMessage(error, t) });

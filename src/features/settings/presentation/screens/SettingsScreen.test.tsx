@@ -79,6 +79,17 @@ describe('sign out', () => {
     expect(request).toMatchObject({ title: 'Sign out?', confirmLabel: 'Sign out' });
   });
 
+  test('opens one dialog for a double tap', async () => {
+    const dialogs = createFakeDialogs(false);
+    dialogs.confirmDestructiveAction.mockReturnValue(new Promise(() => {}));
+    await renderApp('Settings', { services: { dialogs } });
+
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    expect(dialogs.confirmDestructiveAction).toHaveBeenCalledTimes(1);
+  });
+
   test('changes nothing when the warning is cancelled', async () => {
     const { findReceipt } = await pressSignOut({ hasDraft: true, isConfirmed: false });
 
