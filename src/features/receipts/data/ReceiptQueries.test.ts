@@ -72,12 +72,13 @@ describe('search', () => {
 
   test.each([
     ...['abc', 'ａｂｃ', 'がーでん', 'ｶﾞｰﾃﾞﾝ', 'ガ-デン', 'アオバ', 'cガ', '　あおば ', '24'],
-    ...['1380', '１３８０', '¥1,380', '￥１，３８０', '1,380円', '13'],
+    ...['1380', '１３８０', '¥1,380', '￥１，３８０', '1,380円', '13', '¥1,380-', '¥ 1,380'],
+    ...['あおば　ガーデン', 'あおば 1,380円'],
   ])('finds the receipt by %j', async (searchText) => {
     expect(await listReceipts({ searchText })).toHaveLength(1);
   });
 
-  test.each(['%', '_', 'a_c', "' OR 1=1 --", '380', '13800'])(
+  test.each(['%', '_', 'a_c', "' OR 1=1 --", '380', '13800', 'あおば 1280'])(
     'finds nothing for %j',
     async (searchText) => {
       expect(await listReceipts({ searchText })).toEqual([]);

@@ -1,7 +1,7 @@
 import { getDateBounds } from '../domain/period';
 import type { ReceiptFilter } from '../domain/receiptFilter';
 import { UNSENT_STATUSES } from '../domain/receiptStatus';
-import { getAmountDigits, normalizeSearchText } from '../domain/searchText';
+import { getAmountDigits, splitSearchTerms } from '../domain/searchText';
 
 export interface SqlClause {
   sql: string;
@@ -37,9 +37,5 @@ export function createFilterClauses(accountId: string, filter: ReceiptFilter): S
   if (filter.period) {
     clauses.push({ sql: 'receipt_date BETWEEN ? AND ?', params: getDateBounds(filter.period) });
   }
-  const searchText = normalizeSearchText(filter.searchText);
-  if (searchText) {
-    clauses.push(createSearchClause(searchText));
-  }
-  return clauses;
+  return [...clauses, ...splitSearchTerms(filter.searchText).map(createSearchClause)];
 }

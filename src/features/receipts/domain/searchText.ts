@@ -1,4 +1,6 @@
 const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
+/** Keeps a long pasted text within SQLite's limit on expression depth. */
+const MAX_TERM_COUNT = 50;
 
 /**
  * Folds width, case, kana script, dashes and white space. The result is stored in
@@ -15,6 +17,15 @@ export function normalizeSearchText(text: string): string {
 
 /** Returns the digits of a search text such as "¥1,280", or `null` if it is not an amount. */
 export function getAmountDigits(text: string): string | null {
-  const digits = normalizeSearchText(text).replace(/[¥\\円,、]/g, '');
+  const digits = normalizeSearchText(text).replace(/[¥\\円,、]|-$/g, '');
   return /^\d+$/.test(digits) ? digits : null;
+}
+
+/** Splits `text` into normalised terms at white space. An amount such as "¥ 1,280" is one term. */
+export function splitSearchTerms(text: string): string[] {
+  const terms = getAmountDigits(text) === null ? text.split(/\s+/) : [text];
+  return terms
+    .map(normalizeSearchText)
+    .filter((term) => term !== '')
+    .slice(0, MAX_TERM_COUNT);
 }
