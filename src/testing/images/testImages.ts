@@ -29,6 +29,7 @@ export function writeTestFile(bytes: Uint8Array, uri = `file:///cache/${files.si
 }
 
 export function readTestFile(uri: string) {
+  if (uri.startsWith('data:')) return Buffer.from(uri.split(',')[1], 'base64');
   const bytes = files.get(uri);
   if (!bytes) throw new Error(`no test file has the uri "${uri}"`);
   return bytes;

@@ -11,12 +11,14 @@ import { getExifFocalLengthMm } from '../domain/focalLength';
 export interface SourcePhoto extends CameraPhoto {
   /** 35 mm equivalent, including zoom. */
   lensFocalLengthMm: number;
+  mayBeTransparent?: boolean;
 }
 
 /** The native promise may never settle if the camera closes during a capture. */
 const CAPTURE_TIMEOUT_MS = 15_000;
 /** `normalizePhoto` decodes the whole photo, at 4 bytes a pixel. */
 const MAX_LIBRARY_PIXEL_COUNT = 70_000_000;
+const MIME_TYPES_WITH_ALPHA = ['image/png', 'image/webp', 'image/gif'];
 
 export class PhotoTooLargeError extends Error {}
 
@@ -32,12 +34,16 @@ export async function takeCameraPhoto(
 export async function pickLibraryPhoto(imageFiles: ImageFiles): Promise<SourcePhoto | null> {
   const result = await launchImageLibraryAsync({ mediaTypes: 'images', exif: true });
   if (result.canceled) return null;
-  const [{ uri, exif, width, height }] = result.assets;
+  const [{ uri, exif, width, height, mimeType = '' }] = result.assets;
   if (width * height > MAX_LIBRARY_PIXEL_COUNT) {
     await imageFiles.deleteTemporaryFile(uri);
     throw new PhotoTooLargeError(
       `pixel count must be at most ${MAX_LIBRARY_PIXEL_COUNT}, got ${width * height}`,
     );
   }
-  return { uri, lensFocalLengthMm: getExifFocalLengthMm(exif) };
+  return {
+    uri,
+    lensFocalLengthMm: getExifFocalLengthMm(exif),
+    mayBeTransparent: MIME_TYPES_WITH_ALPHA.includes(mimeType),
+  };
 }

@@ -66,6 +66,16 @@ export function warpImage(image: SkImage, homography: Homography, size: Size): S
   });
 }
 
+export function compositeOnWhite(image: SkImage): SkImage {
+  const size = { width: image.width(), height: image.height() };
+  return runWithDisposal(createSurface(size), (surface) => {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('white'));
+    canvas.drawImage(image, 0, 0);
+    return surface.makeImageSnapshot();
+  });
+}
+
 export function readResizedPixels(image: SkImage, size: Size): RgbaImage {
   const { width, height } = size;
   return runWithDisposal(createSurface(size), (surface) => {

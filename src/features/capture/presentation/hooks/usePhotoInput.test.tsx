@@ -4,7 +4,13 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
 import { pressButton } from '@/testing/buttons';
-import { drawReceiptPhoto, loadSkia, PHOTO_SIZE, writeTestFile } from '@/testing/images/testImages';
+import {
+  drawImage,
+  drawReceiptPhoto,
+  loadSkia,
+  PHOTO_SIZE,
+  writeTestFile,
+} from '@/testing/images/testImages';
 
 import { renderLiveCapture } from '../../testing/renderCapture';
 
@@ -20,10 +26,10 @@ function findDetectedCrop() {
   return screen.findByRole('button', { name: 'Use', disabled: false });
 }
 
-function selectLibraryFile(bytes, size = PHOTO_SIZE) {
+function selectLibraryFile(bytes, assetOverrides = {}) {
   launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
-    assets: [{ uri: writeTestFile(bytes), ...size }],
+    assets: [{ uri: writeTestFile(bytes), ...PHOTO_SIZE, ...assetOverrides }],
   });
 }
 
@@ -125,6 +131,14 @@ describe('the photo library', () => {
     selectLibraryFile(drawReceiptPhoto(), { width: 12_240, height: 16_320 });
     await pressButton('Choose from photos');
     expect(await screen.findByText(/70 megapixels/)).toBeOnTheScreen();
+  });
+
+  test('does not turn a transparent PNG black', async () => {
+    await renderLiveCapture();
+    selectLibraryFile(drawImage(PHOTO_SIZE, () => {}).encodeToBytes(), { mimeType: 'image/png' });
+    await pressButton('Choose from photos');
+    await findDetectedCrop();
+    expect(screen.queryByText(/The photo looks dark/)).toBeNull();
   });
 
   test('reports a file that is not an image', async () => {

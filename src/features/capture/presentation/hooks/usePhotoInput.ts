@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { AppError, getErrorCode } from '@/common/appError';
-import { normalizePhoto } from '@/features/crop/data/photo';
+import { normalizePhoto, type Photo } from '@/features/crop/data/photo';
+import { removeTransparency } from '@/features/crop/data/removeTransparency';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import type { CameraHandle } from '@/infrastructure/device/camera';
@@ -35,7 +36,14 @@ export interface PhotoInput {
 export function usePhotoInput(): PhotoInput {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { imageFiles } = useAppServices();
+  const { imageFiles, workletRunner } = useAppServices();
+
+  async function convertPhoto(source: SourcePhoto): Promise<Photo> {
+    const uri = source.mayBeTransparent
+      ? await removeTransparency(workletRunner, source.uri)
+      : source.uri;
+    return normalizePhoto(uri, source.visibleAspectRatio);
+  }
 
   const { mutate, reset, isPending, isError, error, variables } = useExclusiveMutation({
     async mutationFn({ getSourcePhoto }: PhotoRequest) {
@@ -44,7 +52,7 @@ export function usePhotoInput(): PhotoInput {
       }
       const source = await getSourcePhoto();
       if (source === null) return;
-      const photo = await normalizePhoto(source.uri, source.visibleAspectRatio).finally(() =>
+      const photo = await convertPhoto(source).finally(() =>
         imageFiles.deleteTemporaryFile(source.uri),
       );
       const focalLengthMm = getPhotoFocalLengthMm(source.lensFocalLengthMm, photo.size);
