@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { Screen } from '@/components/Screen';
@@ -82,5 +82,7 @@ export function ReceiptsScreen(): ReactNode {
   // Unmounting during a capture resets the filter and the scroll offset, which could otherwise
   // hide the receipt that the user has just sent.
   const isCapturing = useNavigationState(({ index, routes }) => routes[index].name === 'Capture');
-  return <Screen>{!isCapturing && <FilteredReceipts />}</Screen>;
+  // `useNavigationState` misses a tab change through the `screen` parameter, which Read uses.
+  const isFocused = useIsFocused();
+  return <Screen>{(isFocused || !isCapturing) && <FilteredReceipts />}</Screen>;
 }
