@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -29,8 +29,8 @@ interface TextFieldProps<Values extends FieldValues> extends InputProps {
 }
 
 /**
- * A labelled input of a form that starts empty. It sets neither `value` nor `maxLength`, because
- * both interrupt Japanese composition (react-native#56463).
+ * A labelled input of a form. It sets neither `value` nor `maxLength`, because both interrupt
+ * Japanese composition (react-native#56463).
  */
 export function TextField<Values extends FieldValues>({
   control,
@@ -46,6 +46,7 @@ export function TextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const [initialText] = useState<string | undefined>(value || undefined);
   const errorMessage =
     error?.type === 'too_big'
       ? t('errors.form.tooLong', { limit: lengthLimit, length: [...value.trim()].length })
@@ -57,6 +58,7 @@ export function TextField<Values extends FieldValues>({
         ref={ref}
         aria-label={label}
         accessibilityHint={errorMessage}
+        defaultValue={initialText}
         onChangeText={onChange}
         onBlur={onBlur}
         keyboardAppearance={scheme}

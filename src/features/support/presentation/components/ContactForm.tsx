@@ -14,15 +14,18 @@ import { sendSupportRequest } from '../../data/supportApi';
 import {
   MAX_BODY_LENGTH,
   MAX_SUBJECT_LENGTH,
+  type SupportRequest,
   supportRequestSchema,
 } from '../../domain/supportForms';
 import { useFormSubmission } from '../hooks/useFormSubmission';
+import { useRetainedValues } from '../hooks/useRetainedValues';
 
 export function ContactForm(): ReactNode {
   const { t } = useTranslation();
+  const { retainedValues } = useRetainedValues<SupportRequest>();
   const form = useForm({
     resolver: zodResolver(supportRequestSchema),
-    defaultValues: { subject: '', body: '' },
+    defaultValues: retainedValues ?? { subject: '', body: '' },
   });
   const { submitForm, isSubmitting } = useFormSubmission(
     form,

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { getErrorCode } from '@/common/appError';
 import { showToast } from '@/components/Toast';
 import { useApiClient } from '@/features/auth/presentation/hooks/useAccount';
 import { createId } from '@/infrastructure/device/createId';
@@ -11,6 +12,7 @@ import { getErrorMessage } from '@/infrastructure/localization/errorMessages';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
 import { useDiscardGuard } from './useDiscardGuard';
+import { useRetainedValues } from './useRetainedValues';
 import type { SendForm } from '../../data/supportApi';
 
 interface FormSubmission {
@@ -28,14 +30,18 @@ export function useFormSubmission<Values extends FieldValues>(
   const navigation = useNavigation();
   const client = useApiClient();
   const { isDirty } = useFormState({ control });
+  const { retainedValues, retainValues } = useRetainedValues<Values>();
   // Every attempt uses this id, so a retry after a lost reply stores no second record.
   const [submissionId] = useState(() => createId());
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: (values: Values) => sendForm(client, submissionId, values),
     onSuccess: () => showToast({ variant: 'success', message: successMessage }),
+    onError: (error, values) => {
+      if (getErrorCode(error) === 'unauthorized') retainValues(values);
+    },
   });
 
-  useDiscardGuard(isDirty && !isSuccess);
+  useDiscardGuard((isDirty || retainedValues !== undefined) && !isSuccess);
   // An effect, because the guard is disabled only after the render in which `isSuccess` is true.
   useEffect(() => {
     if (isSuccess) {

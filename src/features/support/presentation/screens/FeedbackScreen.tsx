@@ -11,15 +11,17 @@ import { StackHeader } from '@/components/StackHeader';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 
 import { sendFeedback } from '../../data/supportApi';
-import { feedbackSchema, MAX_COMMENT_LENGTH } from '../../domain/supportForms';
+import { type Feedback, feedbackSchema, MAX_COMMENT_LENGTH } from '../../domain/supportForms';
 import { RatingField } from '../components/RatingField';
 import { useFormSubmission } from '../hooks/useFormSubmission';
+import { useRetainedValues } from '../hooks/useRetainedValues';
 
 export function FeedbackScreen(): ReactNode {
   const { t } = useTranslation();
+  const { retainedValues } = useRetainedValues<Feedback>();
   const form = useForm({
     resolver: zodResolver(feedbackSchema),
-    defaultValues: { rating: undefined, comment: '' },
+    defaultValues: retainedValues ?? { rating: undefined, comment: '' },
   });
   const { submitForm, isSubmitting } = useFormSubmission(
     form,

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { pressButton } from '@/testing/buttons';
 import { renderApp } from '@/testing/renderApp';
+import { createTestAccount, STAFF_ACCOUNT } from '@/testing/testAccount';
 import { createFakeDialogs } from '@/testing/testServices';
 
 function fillForm({ subject = '送信できない', body = '昨日から送信に失敗します。' } = {}) {
@@ -86,6 +87,33 @@ describe('contact form', () => {
     await screen.findByText('Your message has been sent');
     const [firstBody, secondBody] = getRequestBodies();
     expect(secondBody).toEqual(firstBody);
+  });
+});
+
+describe('after the session expired during Send', () => {
+  async function sendWithExpiredSession(account = createTestAccount()) {
+    await renderApp('Support', { account });
+    fillForm({ body: '長い説明' });
+    fakeApi.expireSessions();
+    await pressButton('Send');
+    await screen.findByText(/session has expired/);
+    screen.unmount();
+  }
+
+  test('the same account gets its text back', async () => {
+    await sendWithExpiredSession();
+
+    await renderApp('Support');
+
+    expect(screen.getByDisplayValue('長い説明')).toBeOnTheScreen();
+  });
+
+  test('another account gets an empty form', async () => {
+    await sendWithExpiredSession(createTestAccount({ account: STAFF_ACCOUNT }));
+
+    await renderApp('Support');
+
+    expect(screen.queryByDisplayValue('長い説明')).toBeNull();
   });
 });
 
