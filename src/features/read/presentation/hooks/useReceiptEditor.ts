@@ -77,7 +77,8 @@ export function useReceiptEditor(receipt: Receipt, imageUri: string | null): Rec
 
     enterText: (field, text) => {
       regionReader.cancelRead(field);
-      setText(field, text);
+      // Text that is pasted into a single-line input can keep its line breaks.
+      setText(field, text.replace(/[\r\n\t]+/g, ' '));
     },
 
     readSelectedField: (region) => {

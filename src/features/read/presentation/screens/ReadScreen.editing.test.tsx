@@ -52,6 +52,13 @@ describe('typing', () => {
     expect(await loadReceipt()).toMatchObject({ receiptDate: '2024-05-12' });
   });
 
+  test('saves a pasted line break as a space', async () => {
+    const { loadReceipt } = await renderRead();
+    await typeText('payee', 'ひので書房\r\n駅前店\n');
+
+    expect(await loadReceipt()).toMatchObject({ payee: 'ひので書房 駅前店' });
+  });
+
   test('saves a text that does not parse', async () => {
     const { loadReceipt } = await renderRead();
     await typeText('date', '令和6年');
