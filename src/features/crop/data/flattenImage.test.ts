@@ -98,6 +98,25 @@ test('encodes the upload as a JPEG of quality 80', async () => {
   expect(getLuminanceQuantizationTable(upload)).toEqual(getLuminanceQuantizationTable(reference));
 });
 
+test.each([
+  { sideLengthPx: 200, quality: 90 },
+  { sideLengthPx: 1100, quality: 60 },
+])(
+  'encodes a noisy reading image of $sideLengthPx px at quality $quality',
+  async ({ sideLengthPx, quality }) => {
+    const size = { width: sideLengthPx, height: sideLengthPx };
+    const noise = { type: 'gaussian', mean: 128, sigma: 60 };
+    const jpeg = await sharp({ create: { ...size, channels: 3, noise } })
+      .jpeg({ quality: 95 })
+      .toBuffer();
+    const { reading } = await flattenPhoto(createTestPhoto(jpeg), FULL_FRAME_CORNERS);
+    const reference = await sharp(reading).jpeg({ quality }).toBuffer();
+    expect(getLuminanceQuantizationTable(reading)).toEqual(
+      getLuminanceQuantizationTable(reference),
+    );
+  },
+);
+
 test('copies no EXIF data to the upload', async () => {
   const jpeg = await sharp(drawEmptyPhoto())
     .withExif({ IFD0: { Artist: 'member' } })

@@ -14,6 +14,9 @@ import { getFlatteningHomography, type Homography } from '../domain/homography';
 export type FlattenedImages = Record<OutputKind, Uint8Array>;
 
 const JPEG_QUALITIES = { reading: 90, upload: 80, thumbnail: 80 };
+/** A read uploads the reading image within its 10 s timeout. This size takes 2 s at 2 Mbit/s. */
+const LARGE_READING_BYTE_COUNT = 500_000;
+const LARGE_READING_JPEG_QUALITY = 60;
 
 function renderOutputs(
   jpeg: SkData,
@@ -36,7 +39,10 @@ function renderOutputs(
   }
 
   try {
-    const reading = encodeOutput('reading');
+    let reading = encodeOutput('reading');
+    if (reading.length > LARGE_READING_BYTE_COUNT) {
+      reading = image.encodeToBytes(ImageFormat.JPEG, LARGE_READING_JPEG_QUALITY);
+    }
     const upload = encodeOutput('upload');
     return { reading, upload, thumbnail: encodeOutput('thumbnail') };
   } finally {
