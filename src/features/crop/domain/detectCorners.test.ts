@@ -17,6 +17,14 @@ it('finds the paper in an underexposed photo', () => {
   expect(computeIou(detectCorners(applyGain(image, 0.25)), corners)).toBeGreaterThan(0.95);
 });
 
+it('keeps the part of the paper that is in a deep shadow with a straight edge', () => {
+  const { image, corners } = renderScene({ background: 'woodGrain', rotationDegrees: 0 });
+  const data = image.data.map((value, index) =>
+    index < image.data.length / 2 ? value * 0.4 : value,
+  );
+  expect(computeIou(detectCorners({ ...image, data }), corners)).toBeGreaterThan(0.95);
+});
+
 it('finds the paper in a small image with odd dimensions', () => {
   const { image, corners } = renderScene({ size: { width: 301, height: 227 } });
   expect(computeIou(detectCorners(image), corners)).toBeGreaterThan(0.95);

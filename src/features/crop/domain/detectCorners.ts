@@ -3,7 +3,7 @@
 import { type Candidate, findCandidates } from './detection/candidates';
 import { enclosePrint } from './detection/enclosePrint';
 import { collectEvidence, type Evidence } from './detection/evidence';
-import { fitToFrame, leavesFrame } from './detection/fitToFrame';
+import { fitToFrame, isOutsideFrame } from './detection/fitToFrame';
 import { measureMaterial } from './detection/interiorFeatures';
 import { refineOutline } from './detection/refineOutline';
 import { scoreCandidate } from './detection/scoreCandidate';
@@ -29,7 +29,7 @@ export interface PaperDetection {
 
 const MIN_IMAGE_SIDE_PX = 32;
 const MIN_CROPPED_AREA_FRACTION = 0.9;
-const MIN_LOG_ODDS = -1;
+const MIN_LOG_ODDS = -1.5;
 
 function selectCandidate(evidence: Evidence): Candidate | null {
   const candidates = findCandidates(evidence);
@@ -38,7 +38,7 @@ function selectCandidate(evidence: Evidence): Candidate | null {
   return bestScore >= MIN_LOG_ODDS ? candidates[scores.indexOf(bestScore)] : null;
 }
 
-/** A scan or an earlier crop can keep slivers of background along its borders. */
+/** A scan or an earlier crop can keep thin strips of background along its borders. */
 function isAlreadyCropped({ corners }: Candidate, { width, height }: Size): boolean {
   return getSignedArea(corners) >= MIN_CROPPED_AREA_FRACTION * width * height;
 }
@@ -74,7 +74,7 @@ export function detectPaper(image: RgbaImage): PaperDetection | null {
     y: y / image.height,
   }));
   const corners = fitToFrame(unclamped);
-  return isConvexClockwise(corners) ? { corners, isTruncated: leavesFrame(unclamped) } : null;
+  return isConvexClockwise(corners) ? { corners, isTruncated: isOutsideFrame(unclamped) } : null;
 }
 
 /** Returns the paper's corners, or null when no paper is found with enough certainty. */

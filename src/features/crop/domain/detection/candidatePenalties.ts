@@ -11,12 +11,12 @@ const MIN_CANDIDATE_AREA_FRACTION = 0.03;
 const LOG_AREA_BONUS = 0.1;
 const DISTORTION_PENALTY = 2;
 const OFF_CENTER_PENALTY = 0.7;
-const COLOR_PENALTY = 1.5;
+const COLOR_PENALTY = 1.3;
 const COLOR_SAMPLE_POINTS = [0.1, 0.5, 0.9].flatMap((x, _, fractions) =>
   fractions.map((y) => ({ x, y })),
 );
 
-/** 0 for a rectangle. Shear counts in full; mild convergence, as from a tilted camera, hardly. */
+/** 0 for a rectangle. Linear in shear, and quadratic in convergence, which a tilt causes. */
 function measureDistortion(corners: Quadrilateral): number {
   const [top, right, bottom, left] = getSides(corners);
   const shear =

@@ -23,7 +23,7 @@ export interface Candidate {
   corners: Quadrilateral;
   /** Side n runs from corner n to the next corner. */
   sides: CandidateSide[];
-  /** A cheap preliminary score, which only decides the shortlist. */
+  /** Ranks all quadrilaterals cheaply, so that `scoreCandidate` runs only on the top few. */
   weight: number;
 }
 
@@ -43,7 +43,7 @@ interface Connector {
   onSecond: Intersection;
 }
 
-const MAX_CANDIDATE_COUNT = 28;
+const MAX_CANDIDATE_COUNT = 32;
 const MIN_OPPOSITE_COSINE = 0.8;
 const MIN_SIDE_LENGTH_PX = 20;
 const MIN_CANDIDATE_WEIGHT = -0.7;
@@ -74,20 +74,21 @@ function buildLineGraph({ lines: edgeLines, size }: Evidence): LineGraph {
   return { lines, firstFrameIndex: edgeLines.length, intersections };
 }
 
-/** Only lines after `first` qualify, so that each quadrilateral is enumerated once. */
-function findConnectors(graph: LineGraph, first: number, second: number): Connector[] {
+/** Only lines after `firstIndex` qualify, so that each quadrilateral is enumerated once. */
+function findConnectors(graph: LineGraph, firstIndex: number, secondIndex: number): Connector[] {
   const { intersections, firstFrameIndex } = graph;
   const connectors: Connector[] = [];
-  for (let index = first + 1; index < intersections.length; index++) {
-    const onFirst = intersections[first][index];
-    const onSecond = intersections[second][index];
-    const start = intersections[index][first];
-    const end = intersections[index][second];
+  for (let index = firstIndex + 1; index < intersections.length; index++) {
+    const onFirst = intersections[firstIndex][index];
+    const onSecond = intersections[secondIndex][index];
+    const start = intersections[index][firstIndex];
+    const end = intersections[index][secondIndex];
     if (!onFirst || !onSecond || !start || !end) continue;
     const isFrame = index >= firstFrameIndex;
     const score = scoreSide(isFrame, start, end);
-    if (score > MIN_SIDE_SCORE)
+    if (score > MIN_SIDE_SCORE) {
       connectors.push({ side: createSide(isFrame, start, end), score, onFirst, onSecond });
+    }
   }
   return connectors;
 }
@@ -101,16 +102,16 @@ function orientCandidate({ corners, sides, weight }: Candidate): Candidate[] {
     : [];
 }
 
-/** The quadrilaterals above `minWeight` that have lines `first` and `second` as opposite sides. */
+/** The quadrilaterals above `minWeight` that have the two given lines as opposite sides. */
 function findCandidatesBetween(
   evidence: Evidence,
   graph: LineGraph,
-  first: number,
-  second: number,
+  firstIndex: number,
+  secondIndex: number,
   minWeight: number,
 ): Candidate[] {
-  const connectors = findConnectors(graph, first, second);
-  const isSecondFrame = second >= graph.firstFrameIndex;
+  const connectors = findConnectors(graph, firstIndex, secondIndex);
+  const isSecondFrame = secondIndex >= graph.firstFrameIndex;
   const candidates: Candidate[] = [];
   connectors.forEach((left, leftIndex) => {
     for (let rightIndex = 0; rightIndex < leftIndex; rightIndex++) {
@@ -140,18 +141,26 @@ function findCandidatesBetween(
   return candidates;
 }
 
-/** Returns the most promising quadrilaterals that the lines form, and always the full frame. */
+/** Returns the highest-weighted quadrilaterals that the lines form, and always the full frame. */
 export function findCandidates(evidence: Evidence): Candidate[] {
   const graph = buildLineGraph(evidence);
   const { lines } = graph;
   let candidates: Candidate[] = [];
-  for (let first = 0; first < graph.firstFrameIndex; first++) {
-    for (let second = first + 1; second < lines.length; second++) {
-      if (Math.abs(getCosine(lines[first], lines[second])) < MIN_OPPOSITE_COSINE) continue;
+  for (let firstIndex = 0; firstIndex < graph.firstFrameIndex; firstIndex++) {
+    for (let secondIndex = firstIndex + 1; secondIndex < lines.length; secondIndex++) {
+      if (Math.abs(getCosine(lines[firstIndex], lines[secondIndex])) < MIN_OPPOSITE_COSINE) {
+        continue;
+      }
       const minWeight = candidates[MAX_CANDIDATE_COUNT - 1]?.weight ?? MIN_CANDIDATE_WEIGHT;
-      const found = findCandidatesBetween(evidence, graph, first, second, minWeight);
-      if (found.length === 0) continue;
-      candidates = selectTopWeighted([...candidates, ...found], MAX_CANDIDATE_COUNT);
+      const newCandidates = findCandidatesBetween(
+        evidence,
+        graph,
+        firstIndex,
+        secondIndex,
+        minWeight,
+      );
+      if (newCandidates.length === 0) continue;
+      candidates = selectTopWeighted([...candidates, ...newCandidates], MAX_CANDIDATE_COUNT);
     }
   }
   const corners = toPixelCoordinates(FULL_FRAME_CORNERS, evidence.size);

@@ -10,7 +10,7 @@ const MAX_PRINT_SEGMENT_COUNT = 60;
 /** Sample positions as fractions of a segment's length, from its middle. */
 const SAMPLE_POSITIONS = [-0.25, 0.25];
 const NEAR_OFFSET_PX = 3;
-/** Far enough to see past a cable or a printed bar. */
+/** Larger than the width of a cable or a printed bar. */
 const FAR_OFFSET_PX = 9;
 const HALF_SATURATION_DISTANCE = 0.04;
 /** The estimated paper color can be wrong, so no segment loses all of its weight. */

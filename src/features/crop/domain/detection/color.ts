@@ -17,6 +17,8 @@ export const LUMA_OFFSET = 30;
 /** The differences at which two colors are half similar. */
 const CHROMA_TOLERANCE = 0.065;
 const LUMA_TOLERANCE = 0.35;
+const SHADOW_CHROMA_TOLERANCE = 0.13;
+const SHADOW_LUMA_TOLERANCE = 0.8;
 
 export function getPixelColor(image: RgbaImage, x: number, y: number): SurfaceColor {
   const index = getPixelIndex(image, x, y);
@@ -45,4 +47,12 @@ export function getColorSimilarity(first: SurfaceColor, second: SurfaceColor): n
   const chromaError = getChromaDistance(first, second) / CHROMA_TOLERANCE;
   const lumaError = getLumaContrast(first, second) / LUMA_TOLERANCE;
   return 1 / (1 + chromaError * chromaError + lumaError * lumaError);
+}
+
+/** Like `getColorSimilarity`, but a deep shadow, which is lit by other light, still matches. */
+export function getShadowSimilarity(first: SurfaceColor, second: SurfaceColor): number {
+  const chromaError = getChromaDistance(first, second) / SHADOW_CHROMA_TOLERANCE;
+  const lumaError = getLumaContrast(first, second) / SHADOW_LUMA_TOLERANCE;
+  const squaredError = Math.max(chromaError * chromaError, lumaError * lumaError);
+  return 1 / (1 + squaredError * squaredError * squaredError);
 }

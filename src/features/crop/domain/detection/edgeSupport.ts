@@ -19,7 +19,7 @@ const OFFSET_PENALTY_PER_PX = 0.06;
 const MIN_SUPPORT_SQUARED_COSINE = 0.9;
 
 /** The saliency of the best edge pixel that is near `position` and parallel to `line`. */
-function findSaliency(
+function getEdgeSaliency(
   { edges, scale, saliency }: SegmentMap,
   line: Line,
   position: number,
@@ -34,15 +34,19 @@ function findSaliency(
   const radius = (SEARCH_RADIUS_PX / scale) | 0;
   const centerIndex = (y | 0) * edges.width + (x | 0);
   const pixelCount = saliency.length;
-  let best = 0;
+  let maxSaliency = 0;
   for (let offset = -radius; offset <= radius; offset++) {
     const index = centerIndex + offset * step;
-    if (index < 0 || index >= pixelCount || saliency[index] <= best) continue;
-    if (getSquaredCosine(edges, index, -directionY, directionX) < MIN_SUPPORT_SQUARED_COSINE)
+    if (index < 0 || index >= pixelCount || saliency[index] <= maxSaliency) continue;
+    if (getSquaredCosine(edges, index, -directionY, directionX) < MIN_SUPPORT_SQUARED_COSINE) {
       continue;
-    best = Math.max(best, saliency[index] * (1 - OFFSET_PENALTY_PER_PX * Math.abs(offset) * scale));
+    }
+    maxSaliency = Math.max(
+      maxSaliency,
+      saliency[index] * (1 - OFFSET_PENALTY_PER_PX * Math.abs(offset) * scale),
+    );
   }
-  return best;
+  return maxSaliency;
 }
 
 export function measureSupport(
@@ -58,7 +62,7 @@ export function measureSupport(
   for (let distance = SAMPLE_STEP_PX / 2; distance < length; distance += SAMPLE_STEP_PX) {
     const position = firstPosition + distance;
     const saliency =
-      findSaliency(detailMap, line, position) + findSaliency(surfaceMap, line, position);
+      getEdgeSaliency(detailMap, line, position) + getEdgeSaliency(surfaceMap, line, position);
     sum += (saliency / 2) * SAMPLE_STEP_PX;
     prefixSums.push(sum);
   }

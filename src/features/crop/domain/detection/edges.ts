@@ -16,7 +16,7 @@ export interface EdgeMap extends Gradients, Size {
   contrast: Uint8ClampedArray;
 }
 
-/** A central difference over a blurred step sees three quarters of its height. */
+/** A central difference over a blurred step is three quarters of its height. */
 const GRADIENT_PER_LEVEL = 0.75 * BLUR_GAIN;
 const MAX_SHADING_RATIO = 0.75;
 

@@ -69,7 +69,7 @@ function shiftOutwards(side: Line, length: number, startShift: number, endShift:
 }
 
 /** Scans outwards from `side` for as long as print continues. */
-function findCutPrint(
+function findCutStrokes(
   image: RgbaImage,
   side: Line,
   length: number,
@@ -89,22 +89,25 @@ function findCutPrint(
       length,
       paperColor,
     );
-    if (positions.length < (offset === shift ? MIN_STROKE_COUNT : MIN_DETACHED_STROKE_COUNT))
+    if (positions.length < (offset === shift ? MIN_STROKE_COUNT : MIN_DETACHED_STROKE_COUNT)) {
       continue;
+    }
     shift = offset + OFFSET_STEP_PX;
     for (const position of positions) strokes.push({ fraction: position / length, shift });
   }
   return strokes;
 }
 
-/** Moves both ends of `side` or only one, whichever clears `strokes` with the least added area. */
-function clearStrokes(side: Line, length: number, strokes: CutStroke[]): Line {
-  const both = Math.max(0, ...strokes.map(({ shift }) => shift));
-  const startOnly = Math.max(0, ...strokes.map(({ shift, fraction }) => shift / (1 - fraction)));
-  const endOnly = Math.max(0, ...strokes.map(({ shift, fraction }) => shift / fraction));
-  if (startOnly < Math.min(2 * both, endOnly)) return shiftOutwards(side, length, startOnly, 0);
-  if (endOnly < 2 * both) return shiftOutwards(side, length, 0, endOnly);
-  return shiftOutwards(side, length, both, both);
+/** Moves both ends of `side` or only one, whichever encloses `strokes` with the least added area. */
+function shiftPastStrokes(side: Line, length: number, strokes: CutStroke[]): Line {
+  const parallelShift = Math.max(0, ...strokes.map(({ shift }) => shift));
+  const startShift = Math.max(0, ...strokes.map(({ shift, fraction }) => shift / (1 - fraction)));
+  const endShift = Math.max(0, ...strokes.map(({ shift, fraction }) => shift / fraction));
+  if (startShift < Math.min(2 * parallelShift, endShift)) {
+    return shiftOutwards(side, length, startShift, 0);
+  }
+  if (endShift < 2 * parallelShift) return shiftOutwards(side, length, 0, endShift);
+  return shiftOutwards(side, length, parallelShift, parallelShift);
 }
 
 /** Moves each side outwards until it cuts no print, which the chord of a curled edge can do. */
@@ -116,7 +119,11 @@ export function enclosePrint(
   const maxShift = MAX_EXPANSION_FRACTION * Math.sqrt(getSignedArea(corners));
   const sides = getSides(corners).map((side, index) => {
     const length = getDistance(corners[index], corners[(index + 1) % 4]);
-    return clearStrokes(side, length, findCutPrint(image, side, length, maxShift, paperColor));
+    return shiftPastStrokes(
+      side,
+      length,
+      findCutStrokes(image, side, length, maxShift, paperColor),
+    );
   });
   return mapCorners(corners, (_, index) => intersectLines(sides[(index + 3) % 4], sides[index]));
 }

@@ -21,7 +21,7 @@ export interface Evidence {
   lines: SupportedLine[];
 }
 
-/** In 8-bit levels: just above sensor noise, because paper on a pale desk offers little more. */
+/** In 8-bit levels: just above sensor noise, because paper on a pale desk has very low contrast. */
 const MIN_DETAIL_CONTRAST = 1.2;
 const MIN_SURFACE_CONTRAST = 1.5;
 

@@ -1,4 +1,4 @@
-import { fitToFrame, leavesFrame } from './fitToFrame';
+import { fitToFrame, isOutsideFrame } from './fitToFrame';
 import type { Corners } from '../geometry';
 import { getBoxCorners } from '../testing/drawImage';
 
@@ -21,12 +21,12 @@ describe('fitToFrame', () => {
   });
 });
 
-describe('leavesFrame', () => {
+describe('isOutsideFrame', () => {
   it('is false for a corner that touches the border', () => {
-    expect(leavesFrame(createDiamond(0))).toBe(false);
+    expect(isOutsideFrame(createDiamond(0))).toBe(false);
   });
 
   it('is true for a side along the border', () => {
-    expect(leavesFrame(getBoxCorners([0.2, 0, 0.8, 0.9]))).toBe(true);
+    expect(isOutsideFrame(getBoxCorners([0.2, 0, 0.8, 0.9]))).toBe(true);
   });
 });

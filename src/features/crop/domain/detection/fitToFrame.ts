@@ -11,7 +11,7 @@ function getFrameMargin(x: number, y: number): number {
   return Math.min(x, y, 1 - x, 1 - y);
 }
 
-export function leavesFrame(corners: Corners): boolean {
+export function isOutsideFrame(corners: Corners): boolean {
   return corners.some(({ x, y }, index) => {
     const next = corners[(index + 1) % 4];
     const sideMargin = getFrameMargin((x + next.x) / 2, (y + next.y) / 2);
@@ -25,8 +25,9 @@ export function leavesFrame(corners: Corners): boolean {
  */
 export function fitToFrame(corners: Corners): Corners {
   const clamped = mapCorners(corners, ({ x, y }) => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) }));
-  if (corners.every(({ x, y }) => getFrameMargin(x, y) >= MIN_CLAMPED_CORNER_MARGIN))
+  if (corners.every(({ x, y }) => getFrameMargin(x, y) >= MIN_CLAMPED_CORNER_MARGIN)) {
     return clamped;
+  }
   const xValues = clamped.map(({ x }) => x);
   const yValues = clamped.map(({ y }) => y);
   return mapCorners(FULL_FRAME_CORNERS, ({ x, y }) => ({

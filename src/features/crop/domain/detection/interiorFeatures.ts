@@ -3,7 +3,7 @@
 import { getDistance, interpolateCorners, type Quadrilateral } from '../geometry';
 import { applyHomography, getUnitSquareHomography, invertHomography } from '../homography';
 import { getMean, getQuantile, saturateValue } from '../statistics';
-import { getColorSimilarity, type SurfaceColor } from './color';
+import { getColorSimilarity, getShadowSimilarity, type SurfaceColor } from './color';
 import type { PrintEstimate } from './locatePrint';
 import type { Segment } from './segments';
 import { sampleSurface, type Surface, type SurfaceSample } from './surface';
@@ -12,6 +12,8 @@ interface Material {
   color: SurfaceColor;
   /** 0–1: how much of the interior has that color. */
   uniformity: number;
+  /** The same, with areas in shadow counted as that color. */
+  hueUniformity: number;
   inkDensity: number;
   /** The ink density of the cleanest areas. Print leaves gaps; carpet or granite does not. */
   speckle: number;
@@ -60,6 +62,7 @@ export function measureMaterial(surface: Surface, corners: Quadrilateral): Mater
   return {
     color,
     uniformity: getMean(samples, (sample) => getColorSimilarity(sample, color)),
+    hueUniformity: getMean(samples, (sample) => getShadowSimilarity(sample, color)),
     speckle: getQuantile(inks, SPECKLE_QUANTILE),
     inkDensity: getMean(samples, (sample) => sample.ink * getColorSimilarity(sample, color)),
   };

@@ -52,7 +52,7 @@ function penalizeParallelGroups(sortedGroups: SegmentGroup[]): SegmentGroup[] {
   });
 }
 
-/** Joins collinear segments across gaps, and returns the most promising lines. */
+/** Joins collinear segments across gaps, and returns the highest-weighted lines. */
 export function mergeSegments(segments: Segment[]): Line[] {
   const sortedGroups = selectTopWeighted(groupSegments(segments), MAX_SEGMENT_COUNT);
   return selectTopWeighted(penalizeParallelGroups(sortedGroups), MAX_LINE_COUNT).map(

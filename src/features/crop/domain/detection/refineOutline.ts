@@ -28,7 +28,7 @@ const SEARCH_RADIUS_FRACTIONS = [0.045, 0.03];
 const END_FRACTION = 0.2;
 const MAX_INLIER_OFFSET_PX = 2.5;
 const MIN_PAIR_SEPARATION = 3;
-/** As a fraction of the side's length. A boundary that veers out further is another sheet. */
+/** As a fraction of the side's length. A boundary that deviates further outwards is another sheet. */
 const MAX_OUTWARD_SHIFT = 0.07;
 
 /** Fits a line to the heaviest collinear subset, which ignores a tear or a fingertip. */

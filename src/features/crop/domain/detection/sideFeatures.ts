@@ -16,8 +16,6 @@ import { sampleBesideLine, type Surface } from './surface';
 export interface SideFeatures {
   /** The color outside differs from the color inside, also further out. */
   colorStep: number;
-  /** The hue outside is not the paper's. A shadow or a fold has no such step. */
-  chromaStep: number;
   /** Print on paper-colored surface outside the side. */
   outsideInk: number;
   /** Print directly inside the side, where paper has a margin. */
@@ -44,7 +42,6 @@ export function measureSide(
   const line = createLine(start, end);
   const spacing = getDistance(start, end) / SIDE_SAMPLE_COUNT;
   let colorStep = 0;
-  let chromaStep = 0;
   let outsideInk = 0;
   let marginInk = 0;
   let marginSimilarity = 0;
@@ -54,7 +51,6 @@ export function measureSide(
     const position = (index + 0.5) * spacing;
     const farOffset = FAR_OFFSETS_PX[index % FAR_OFFSETS_PX.length];
     const inside = sampleBesideLine(surface, line, position, NEAR_OFFSET_PX);
-    const near = sampleBesideLine(surface, line, position, -NEAR_OFFSET_PX);
     const middle = sampleBesideLine(surface, line, position, -MIDDLE_OFFSET_PX);
     const far = sampleBesideLine(surface, line, position, -farOffset);
     const deep = sampleBesideLine(surface, line, position, MIDDLE_OFFSET_PX);
@@ -65,7 +61,6 @@ export function measureSide(
 
     const distance = Math.min(getColorDistance(inside, middle), getColorDistance(inside, far));
     colorStep += saturateValue(distance, HALF_SATURATION_DISTANCE);
-    chromaStep += saturateValue(getChromaDistance(near, paperColor), HALF_SATURATION_DISTANCE);
     outsideInk += Math.max(
       middle.ink * getColorSimilarity(middle, paperColor),
       far.ink * getColorSimilarity(far, paperColor),
@@ -75,7 +70,6 @@ export function measureSide(
   }
   return {
     colorStep: colorStep / SIDE_SAMPLE_COUNT,
-    chromaStep: chromaStep / SIDE_SAMPLE_COUNT,
     outsideInk: outsideInk / SIDE_SAMPLE_COUNT,
     marginInk: marginInk / SIDE_SAMPLE_COUNT,
     marginSimilarity: marginSimilarity / SIDE_SAMPLE_COUNT,

@@ -66,9 +66,10 @@ export function separateInk(packedColors: Plane): Surface {
     const contrast =
       (referenceLuma - (darkest.values[index] >> LUMA_SHIFT)) / (referenceLuma + LUMA_OFFSET);
     const isInk = contrast > MIN_INK_CONTRAST;
-    if (isInk)
+    if (isInk) {
       ink.values[index] =
         MAX_INK_LEVEL * Math.min(1, (contrast - MIN_INK_CONTRAST) / INK_CONTRAST_RANGE);
+    }
     luma.values[index] = closed.values[index] >> LUMA_SHIFT;
 
     // Closing frays an edge between two colors of equal brightness, so it is used only on ink.
