@@ -1,0 +1,1 @@
+"""Reading of the amount, date and payee from receipt images."""

@@ -49,6 +49,10 @@ class Box:
         """Invert `get_point`."""
         return project_point(x - self.center_x, y - self.center_y, self.angle)
 
+    def is_similar_to(self, other: "Box") -> bool:
+        """Check whether each corner of `other` is within half a line height of this box's."""
+        return max(map(math.dist, self.corners, other.corners)) < self.height / 2
+
     def clip_width(self, start: float, end: float) -> "Box":
         """Return the part between the offsets `start` and `end` from the centre."""
         start, end = max(start, -self.width / 2), min(end, self.width / 2)

@@ -1,4 +1,4 @@
-"""Recognised text, as OCR hands it to extraction."""
+"""Recognised text, the output of OCR and the input of extraction."""
 
 import unicodedata
 from dataclasses import dataclass

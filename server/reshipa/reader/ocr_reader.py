@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta, timezone
 import cv2
 from PIL.Image import Image
 
-from reshipa.reader.ocr.scanner import Models, Scanner
+from reshipa.reader.ocr.scanner import OcrModels, Scanner
 from reshipa.reader.receipt_reading import read_receipt
 from reshipa.reader.region_reading import read_region
 from reshipa.reader.types import FieldName, FieldReading, ReceiptReading, Region
@@ -17,7 +17,7 @@ class OcrReader:
     def __init__(self) -> None:
         # OpenCV would otherwise start a thread on every core.
         cv2.setNumThreads(1)
-        self.models = Models()
+        self.models = OcrModels()
 
     def read_field(self, image: Image, field: FieldName, region: Region) -> FieldReading:
         return read_region(Scanner(self.models, image), field, region, get_today())

@@ -1,5 +1,6 @@
 """The bound on concurrent reads in one API process."""
 
+import os
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor, wait
 from threading import BoundedSemaphore
@@ -11,8 +12,10 @@ Result = TypeVar("Result")
 
 # One running and three waiting.
 MAX_PENDING_READ_COUNT = 4
-# The app gives up after 10 s, so a read that starts later than this is wasted work.
+# The app times out after 10 s, so a read that starts later than this is wasted work.
 START_TIMEOUT_SECONDS = 6
+# When the cores are busy, request threads run before OCR. On Linux, niceness is per thread.
+READ_THREAD_NICENESS = 5
 
 
 class ReadQueue:
@@ -25,7 +28,12 @@ class ReadQueue:
     def __init__(self, start_timeout_seconds: float = START_TIMEOUT_SECONDS) -> None:
         self._start_timeout_seconds = start_timeout_seconds
         self._semaphore = BoundedSemaphore(MAX_PENDING_READ_COUNT)
-        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="reader")
+        self._executor = ThreadPoolExecutor(
+            max_workers=1,
+            thread_name_prefix="reader",
+            initializer=os.nice,
+            initargs=(READ_THREAD_NICENESS,),
+        )
 
     def run_read(self, read: Callable[[], Result]) -> Result:
         """Return the result of `read`. Raise a 503 if the queue is full or does not advance."""

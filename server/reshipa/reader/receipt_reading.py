@@ -11,7 +11,7 @@ from reshipa.reader.ocr.orientation import reverse_boxes
 from reshipa.reader.ocr.page import Page
 from reshipa.reader.ocr.scanner import Scanner
 from reshipa.reader.readings import create_reading
-from reshipa.reader.receipt_search import search_fields
+from reshipa.reader.receipt_search import search_field, search_fields
 from reshipa.reader.types import FieldName, ReceiptReading
 
 _FIRST_DETECTION_PIXEL_COUNT = 150_000
@@ -27,19 +27,22 @@ _RETRY_CONFIDENCE = 0.6
 def read_receipt(scanner: Scanner, today: date) -> ReceiptReading:
     page = detect_page(scanner)
     fields = search_fields(page, today)
-    lines = page.lines
-    confidence = min(get_confidence(fields[name]) for name in (FieldName.AMOUNT, FieldName.DATE))
-    if page.rows and confidence < _RETRY_CONFIDENCE:
-        boxes = _detect_again(scanner, page.boxes, _RETRY_TEXT_HEIGHT)
-        page = _create_upright_page(scanner, boxes)
-        for name, candidate in search_fields(page, today).items():
+    doubtful_names = [
+        name for name in FieldName if get_confidence(fields[name]) < _RETRY_CONFIDENCE
+    ]
+    # A doubtful payee alone is usually a logo, which a finer detection does not make legible.
+    if page.rows and set(doubtful_names) - {FieldName.PAYEE}:
+        boxes = _redetect_boxes(scanner, page.boxes, _RETRY_TEXT_HEIGHT)
+        finer_page = _create_upright_page(scanner, boxes)
+        finer_page.copy_readings(page)
+        for name in doubtful_names:
+            candidate = search_field(finer_page, name, today)
             fields[name] = max(fields[name], candidate, key=get_confidence)
-        lines += page.lines
     return ReceiptReading(
         amount=create_reading(fields[FieldName.AMOUNT], scanner.image),
         date=create_reading(fields[FieldName.DATE], scanner.image),
         payee=create_reading(fields[FieldName.PAYEE], scanner.image),
-        registration_number=extract_registration_number(lines),
+        registration_number=extract_registration_number(page.lines),
     )
 
 
@@ -52,11 +55,11 @@ def detect_page(scanner: Scanner) -> Page:
     )
     boxes = scanner.detect_boxes((0, 0, width, height), scale, is_sideways=False)
     if boxes and (boxes[0].is_vertical or _get_text_height(boxes) * scale < _MIN_TEXT_HEIGHT):
-        boxes = _detect_again(scanner, boxes, _NORMAL_TEXT_HEIGHT)
+        boxes = _redetect_boxes(scanner, boxes, _NORMAL_TEXT_HEIGHT)
     return _create_upright_page(scanner, boxes)
 
 
-def _detect_again(scanner: Scanner, boxes: list[Box], target_text_height: int) -> list[Box]:
+def _redetect_boxes(scanner: Scanner, boxes: list[Box], target_text_height: int) -> list[Box]:
     text_height = _get_text_height(boxes)
     bounds = get_bounds(boxes, scanner.image.size, margin=2 * text_height)
     scale = target_text_height / text_height
@@ -68,6 +71,6 @@ def _create_upright_page(scanner: Scanner, boxes: list[Box]) -> Page:
 
 
 def _get_text_height(boxes: list[Box]) -> float:
-    """Measure the longer half of `boxes`, because faint print breaks into many specks."""
+    """Measure the longer half of `boxes`, because faint print breaks into small boxes."""
     longer_boxes = sorted(boxes, key=lambda box: box.width)[len(boxes) // 2 :]
     return median(box.height for box in longer_boxes)

@@ -19,6 +19,10 @@ from reshipa.reader.types import FieldName, FieldReading, Region
 _ATTEMPTS = ((352, 13), (736, 0))
 # The thickness of the band around the selection, as a fraction of its length.
 _BAND_THICKNESS = 0.18
+# As a fraction of the image width.
+_MIN_COLUMN_LENGTH = 0.4
+# In box heights.
+_EDGE_TOLERANCE = 0.1
 _MIN_BAND_ASPECT_RATIO = 2
 _MAX_CUT_BOX_FRACTION = 0.3
 
@@ -55,11 +59,11 @@ def _detect_bands(scanner: Scanner, selection: Box) -> Iterator[list[Box]]:
     width, height = image.size
     row = Box(width / 2, selection.center_y, width, selection.height)
     # In a wide image, a column scaled by the height alone would be thinner than one line.
-    column_length = max(height, 0.4 * width)
+    column_length = max(height, _MIN_COLUMN_LENGTH * width)
     column = Box(selection.center_x, height / 2, selection.width, column_length).rotate_direction(1)
     for band_length, min_text_height in _ATTEMPTS:
-        for strip in (row, column):
-            band = replace(strip, height=strip.height + _BAND_THICKNESS * strip.width)
+        for axis in (row, column):
+            band = replace(axis, height=axis.height + _BAND_THICKNESS * axis.width)
             scale = band_length / band.width
             bounds = get_bounds([band], image.size)
             boxes = scanner.detect_boxes(bounds, scale, is_sideways=band.is_vertical)
@@ -88,4 +92,4 @@ def _is_text_cut_off(vertical_boxes: list[Box], selection: Box, image: Image) ->
 
 def _touches_top_or_bottom(box: Box, image: Image) -> bool:
     _, top, _, bottom = get_bounds([box], image.size)
-    return min(top, image.height - bottom) < 0.1 * box.height
+    return min(top, image.height - bottom) < _EDGE_TOLERANCE * box.height

@@ -18,6 +18,9 @@ _MAX_LINE_DISTANCE = 1.6
 _MAX_ON_LINE_DISTANCE = 0.6
 # A value from the line next to the nearest one is often not the one that the user meant.
 _NEIGHBOR_CONFIDENCE_FACTOR = 0.6
+# Digits below this are usually fragments, such as those of sideways text read across.
+_MIN_CONFIDENCE = 0.35
+_MIN_TOTAL_CONFIDENCE = 0.5
 
 
 def search_selection(page: Page, field: FieldName, selection: Box, today: date) -> Candidate | None:
@@ -33,7 +36,7 @@ def search_selection(page: Page, field: FieldName, selection: Box, today: date) 
     if field is FieldName.DATE:
         select_date = partial(select_receipt_date, point=point, today=today)
         return _search_rows(page, rows, selection, select_date, partial(vote_on_date, today=today))
-    if len(enclosed_rows) > 1 and (total := _search_total(page.create_excerpt(enclosed_rows))):
+    if len(enclosed_rows) > 1 and (total := _search_total(page.create_subpage(enclosed_rows))):
         return total
     return _search_rows(page, rows, selection, partial(select_amount, point=point), vote_on_amount)
 
@@ -43,26 +46,29 @@ def _search_rows(
 ) -> Candidate | None:
     """Return the value on the first of `rows` that has one."""
     for index, row in enumerate(rows):
-        excerpt = page.create_excerpt([row])
-        excerpt.recognize_boxes(row)
-        if index == 0 and not select(excerpt.lines):
-            excerpt.verify_box(_get_nearest_box(row, selection), vote)
-        if candidate := find_verified_candidate(excerpt, select, vote):
+        subpage = page.create_subpage([row])
+        subpage.recognize_boxes(row)
+        if index == 0 and not select(subpage.lines):
+            subpage.verify_box(_get_nearest_box(row, selection), vote)
+        if candidate := find_verified_candidate(subpage, select, vote):
             is_beside = index > 0 and _get_row_distance(row, selection) > _MAX_ON_LINE_DISTANCE
             factor = _NEIGHBOR_CONFIDENCE_FACTOR if is_beside else 1
-            return replace(candidate, confidence=candidate.confidence * factor)
+            candidate = replace(candidate, confidence=candidate.confidence * factor)
+            return candidate if candidate.confidence >= _MIN_CONFIDENCE else None
     return None
 
 
-def _search_total(excerpt: Page) -> Candidate | None:
-    excerpt.recognize_boxes(excerpt.boxes)
-    total = find_verified_candidate(excerpt, extract_amount, vote_on_amount)
-    return total if get_confidence(total) >= 0.5 else None
+def _search_total(subpage: Page) -> Candidate | None:
+    subpage.recognize_boxes(subpage.boxes)
+    total = find_verified_candidate(subpage, extract_amount, vote_on_amount)
+    return total if get_confidence(total) >= _MIN_TOTAL_CONFIDENCE else None
 
 
 def _search_payee(page: Page, rows: list[list[Box]], selection: Box) -> Candidate | None:
     """Read exactly what a dragged box covers, or the run of text nearest to a tap."""
-    clipped = [box.clip_width(*_project(selection, box)[0]) for row in rows for box in row]
+    clipped = [
+        box.clip_width(*_project_selection(selection, box)[0]) for row in rows for box in row
+    ]
     boxes = [box for box in clipped if box.aspect_ratio > 0.5]
     if not boxes and rows:
         boxes = [_get_nearest_box(rows[0], selection)]
@@ -71,7 +77,7 @@ def _search_payee(page: Page, rows: list[list[Box]], selection: Box) -> Candidat
     return select_payee(page.get_line(boxes).segments)
 
 
-def _project(selection: Box, box: Box) -> tuple[tuple[float, float], tuple[float, float]]:
+def _project_selection(selection: Box, box: Box) -> tuple[tuple[float, float], tuple[float, float]]:
     """Return the extent of `selection` along `box` and across it, measured from its centre."""
     along, across = zip(*(box.get_offset(x, y) for x, y in selection.corners), strict=True)
     return (min(along), max(along)), (min(across), max(across))
@@ -84,5 +90,5 @@ def _get_nearest_box(row: list[Box], selection: Box) -> Box:
 
 def _get_row_distance(row: list[Box], selection: Box) -> float:
     box = _get_nearest_box(row, selection)
-    _, (top, bottom) = _project(selection, box)
+    _, (top, bottom) = _project_selection(selection, box)
     return max(top, -bottom, 0) / box.height

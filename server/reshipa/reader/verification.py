@@ -1,4 +1,4 @@
-"""A second look at the text behind the best candidate."""
+"""Re-recognition of the best candidate's text."""
 
 from collections.abc import Callable
 

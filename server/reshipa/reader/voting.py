@@ -9,16 +9,16 @@ from itertools import islice
 from statistics import mean
 
 from reshipa.reader.extraction.figures import find_line_figures
-from reshipa.reader.extraction.names import clean_name, get_name_score
+from reshipa.reader.extraction.name_cleaning import clean_name, get_name_score
 from reshipa.reader.extraction.printed_dates import find_printed_dates
 from reshipa.reader.extraction.registration_number import extract_registration_number
 from reshipa.reader.lines import Line, Segment
 
 _DISAGREEMENT_FACTOR = 0.93
 _MAX_EMPTY_READING_COUNT = 3
-# A name with this score is accepted on its second occurrence, any other on its third.
+_CERTAIN_NAME_SCORE = 0.97
 _CLEAR_NAME_SCORE = 0.8
-# A character is worth keeping if this fraction of the readings has it. It is below one half
+# A character is kept if this fraction of the readings has it. It is below one half
 # because the recogniser drops a character of a logo more often than it invents one.
 _MIN_CHARACTER_SUPPORT = 0.3
 
@@ -47,8 +47,7 @@ def vote_on_name(readings: Iterator[Segment]) -> Segment:
     names: list[str] = []
     for reading in readings:
         name = clean_name(reading)
-        is_clear = get_name_score(reading) >= _CLEAR_NAME_SCORE
-        if names.count(name) >= (1 if is_clear else 2):
+        if names.count(name) + 1 >= _get_required_count(name, get_name_score(reading)):
             return reading
         previous_readings.append(reading)
         names.append(name)
@@ -70,6 +69,13 @@ def _vote_on_values(readings: Iterator[Segment], parse: Callable[[Line], list[ob
     best = max(agreeing, key=lambda reading: sum(reading.scores))
     factor = _DISAGREEMENT_FACTOR ** (sum(map(len, groups.values())) - len(agreeing))
     return replace(best, scores=tuple(score * factor for score in best.scores))
+
+
+def _get_required_count(name: str, score: float) -> int:
+    """Return how many readings must agree. A narrow kana can vanish without lowering `score`."""
+    if score >= _CERTAIN_NAME_SCORE and name and name.isascii():
+        return 1
+    return 2 if score >= _CLEAR_NAME_SCORE else 3
 
 
 def _measure_support(name: str, names: list[str]) -> float:

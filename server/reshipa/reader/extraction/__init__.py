@@ -1,1 +1,1 @@
-"""OCR lines in, scored candidates out. Nothing in this package sees pixels."""
+"""OCR lines in, scored candidates out. This package takes no image data."""

@@ -9,20 +9,20 @@ from reshipa.reader.extraction.candidates import (
     sum_weights,
     weigh_digit_score,
 )
-from reshipa.reader.extraction.figure_roles import TOTAL_ROLES, Role
+from reshipa.reader.extraction.figure_roles import TOTAL_ROLES, FigureRole
 from reshipa.reader.extraction.figures import Figure, find_figures
 from reshipa.reader.lines import Line, get_median_height
 
 _ROLE_LOG_ODDS = {
-    Role.GRAND_TOTAL: 2.0,
-    Role.TOTAL: 1.2,
-    Role.TOTAL_FRAGMENT: 0.0,
-    Role.CHARGE: -1.0,
-    Role.PAYMENT: -1.5,
-    Role.UNKNOWN: -4.0,
-    Role.SUBTOTAL: -4.0,
+    FigureRole.GRAND_TOTAL: 2.0,
+    FigureRole.TOTAL: 1.2,
+    FigureRole.TOTAL_FRAGMENT: 0.0,
+    FigureRole.CHARGE: -1.0,
+    FigureRole.PAYMENT: -1.5,
+    FigureRole.UNKNOWN: -4.0,
+    FigureRole.SUBTOTAL: -4.0,
 }
-_REPEAT_ROLES = (*_ROLE_LOG_ODDS, Role.TAX_BASE, Role.TENDERED)
+_REPEAT_ROLES = (*_ROLE_LOG_ODDS, FigureRole.TAX_BASE, FigureRole.TENDERED)
 _TAX_RATES_PERCENT = (8, 10)
 # With more terms than this, some pair would add up to any value by chance.
 _MAX_TERM_COUNT = 8
@@ -41,7 +41,7 @@ def extract_amount(lines: list[Line]) -> list[Candidate]:
             figure.segments,
             _weigh_appearance(figure, median_height)
             + cross_checks[figure.value]
-            + sum_weights((figure.value == only_price, 2.0)),
+            + sum_weights((figure.value == only_price, 2.6)),
         )
         for figure in figures
         if _can_be_total(figure, figures)
@@ -51,11 +51,13 @@ def extract_amount(lines: list[Line]) -> list[Candidate]:
 def _can_be_total(figure: Figure, figures: list[Figure]) -> bool:
     if figure.value == 0:
         return False
-    if figure.role is Role.SUBTOTAL or (
-        figure.role is Role.UNKNOWN and not figure.has_currency_mark
-    ):
-        # Stands in for an unreadable total line only when the change proves them equal.
-        return figure.value in _list_cash_payments(figures)
+    is_confirmed_by_change = figure.value in _list_cash_payments(figures)
+    if figure.role is FigureRole.SUBTOTAL:
+        # It replaces an unreadable total line only when the change proves them equal.
+        return is_confirmed_by_change
+    if figure.role is FigureRole.UNKNOWN:
+        repeats_subtotal = figure.value in _list_values(figures, FigureRole.SUBTOTAL)
+        return figure.has_currency_mark or is_confirmed_by_change or repeats_subtotal
     return figure.role in _ROLE_LOG_ODDS
 
 
@@ -78,7 +80,7 @@ def _weigh_appearance(figure: Figure, median_height: float) -> float:
             (figure.has_currency_mark, 0.5),
             (figure.has_terminator, 2.5),
             (figure.segments[-1].box.height > 1.3 * median_height, 1.2),
-            (figure.value < 10, -2.0),
+            (figure.value < 10, -3.0),
         )
     )
 
@@ -86,8 +88,8 @@ def _weigh_appearance(figure: Figure, median_height: float) -> float:
 def _weigh_cross_checks(value: int, figures: list[Figure]) -> float:
     occurrence_count = _list_values(figures, *_REPEAT_ROLES).count(value)
     cash_payments = _list_cash_payments(figures)
-    subtotals = _list_values(figures, Role.SUBTOTAL, Role.TAX_BASE)
-    discounts = _list_values(figures, Role.DISCOUNT)
+    subtotals = _list_values(figures, FigureRole.SUBTOTAL, FigureRole.TAX_BASE)
+    discounts = _list_values(figures, FigureRole.DISCOUNT)
     totals = _list_values(figures, *TOTAL_ROLES)
     return sum_weights(
         (occurrence_count >= 2, 1.5),
@@ -107,14 +109,16 @@ def _weigh_cross_checks(value: int, figures: list[Figure]) -> float:
     )
 
 
-def _list_values(figures: list[Figure], *roles: Role) -> list[int]:
+def _list_values(figures: list[Figure], *roles: FigureRole) -> list[int]:
     return [figure.value for figure in figures if figure.role in roles]
 
 
 def _list_cash_payments(figures: list[Figure]) -> set[int]:
     """Return each possible result of tendered minus change."""
-    tendered = _list_values(figures, Role.TENDERED) or _list_values(figures, Role.PAYMENT)
-    changes = _list_values(figures, Role.CHANGE)
+    tendered = _list_values(figures, FigureRole.TENDERED) or _list_values(
+        figures, FigureRole.PAYMENT
+    )
+    changes = _list_values(figures, FigureRole.CHANGE)
     return {amount - change for amount in tendered for change in changes if 0 < change < amount}
 
 
@@ -125,10 +129,10 @@ def _list_pair_sums(values: list[int]) -> set[int]:
 
 def _is_sum_of_parts(value: int, figures: list[Figure]) -> bool:
     """Check subtotal plus tax, where each can be split over two rates, and split payments."""
-    subtotals = _list_values(figures, Role.SUBTOTAL, Role.TAX_BASE)
-    taxes = _list_values(figures, Role.TAX)
+    subtotals = _list_values(figures, FigureRole.SUBTOTAL, FigureRole.TAX_BASE)
+    taxes = _list_values(figures, FigureRole.TAX)
     subtotal_sums = _list_pair_sums(subtotals)
-    payment_sums = _list_pair_sums(_list_values(figures, Role.PAYMENT, Role.CHARGE))
+    payment_sums = _list_pair_sums(_list_values(figures, FigureRole.PAYMENT, FigureRole.CHARGE))
     return value in subtotal_sums | payment_sums or any(
         value - tax in subtotals or value - tax in subtotal_sums
         for tax in {*taxes, *_list_pair_sums(taxes)}
@@ -139,7 +143,7 @@ def _is_sum_of_parts(value: int, figures: list[Figure]) -> bool:
 def _includes_printed_tax(value: int, figures: list[Figure]) -> bool:
     return any(
         abs(value * rate / (100 + rate) - tax) < 1
-        for tax in _list_values(figures, Role.TAX)
+        for tax in _list_values(figures, FigureRole.TAX)
         for rate in _TAX_RATES_PERCENT
         if tax
     )

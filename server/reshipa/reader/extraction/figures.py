@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from reshipa.reader.extraction.figure_roles import Role, classify_label
+from reshipa.reader.extraction.figure_roles import FigureRole, classify_label
 from reshipa.reader.lines import Line, Segment, remove_whitespace
 from reshipa.reader.parsers import parse_amount_yen
 from reshipa.reader.parsers.numerals import KANJI_NUMERALS
@@ -12,7 +12,7 @@ _FIGURE = re.compile(
     rf"""
     (?P<minus>(?<!-)[-△▲]\ ?)?
     # The yen sign with any padding, or what the recogniser mistakes it for.
-    (?P<prefix>[¥\\][\s*]*|(?<!\w)[YV半夫羊])?
+    (?:(?P<prefix>[¥\\][\s*]*)|(?<!\w)[YV半夫羊])?
     (?<![0-9])(?:(?<=¥)0+(?=[1-9]))?
     (?P<numeral>
         # The thousands comma is often read as a period.
@@ -41,7 +41,7 @@ _SPACED_DIGITS = re.compile(
 @dataclass(frozen=True)
 class Figure:
     value: int
-    role: Role
+    role: FigureRole
     segments: tuple[Segment, ...]
     span: tuple[int, int]
     digit_score: float
@@ -63,7 +63,7 @@ def find_figures(lines: list[Line]) -> list[Figure]:
 
 def find_line_figures(line: Line, label_above: str = "") -> list[Figure]:
     """Return the figures of `line`. One with no label of its own takes `label_above`."""
-    text = _SPACED_DIGITS.sub(_close_spaces, line.text)
+    text = _SPACED_DIGITS.sub(_remove_inner_spaces, line.text)
     matches = [match for match in _FIGURE.finditer(text) if _can_be_money(match)]
     # A bare number before another figure is a quantity: 合計 2 1,860.
     matches = [match for match in matches if match is matches[-1] or not match[0].isdigit()]
@@ -84,7 +84,7 @@ def find_line_figures(line: Line, label_above: str = "") -> list[Figure]:
         figures.append(
             Figure(
                 value,
-                Role.DISCOUNT if match["minus"] else role,
+                FigureRole.DISCOUNT if match["minus"] else role,
                 line.get_segments(*match.span()),
                 match.span(),
                 line.get_digit_score(*match.span()),
@@ -95,7 +95,7 @@ def find_line_figures(line: Line, label_above: str = "") -> list[Figure]:
     return figures
 
 
-def _close_spaces(match: re.Match[str]) -> str:
+def _remove_inner_spaces(match: re.Match[str]) -> str:
     """Remove the spaces of `match` but keep its length, so that spans still index the line."""
     return remove_whitespace(match[0]).rjust(len(match[0]))
 
@@ -108,6 +108,8 @@ def _can_be_money(match: re.Match[str]) -> bool:
     if _BROKEN_GROUP.match(match.string, match.end()) or re.match("0.", match["numeral"]):
         return False
     return _has_currency_mark(match) or not (
-        _NON_MONEY_BEFORE.search(match.string, 0, match.start("numeral"))
+        _NON_MONEY_BEFORE.search(
+            match.string, 0, match.end("minus") if match["minus"] else match.start()
+        )
         or _NON_MONEY_AFTER.match(match.string, match.end())
     )

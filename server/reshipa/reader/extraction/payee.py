@@ -4,7 +4,7 @@ import math
 
 from reshipa.reader.extraction import payee_patterns as patterns
 from reshipa.reader.extraction.candidates import Candidate, sum_weights
-from reshipa.reader.extraction.names import estimate_name_accuracy
+from reshipa.reader.extraction.name_cleaning import estimate_name_accuracy
 from reshipa.reader.extraction.payee_names import Name, find_names
 from reshipa.reader.lines import Line
 
@@ -38,7 +38,7 @@ def _estimate_confidence(name: Name, names: list[Name], lines: list[Line]) -> fl
 
 
 def _weigh_wording(name: Name, others: list[Name]) -> float:
-    similar_names = [other for other in others if name.resembles(other)]
+    similar_names = [other for other in others if name.is_similar_to(other)]
     return _weigh_name_form(name, others, similar_names) + sum_weights(
         (similar_names, 1.3),
         # The full form of a name that the logo shortens.

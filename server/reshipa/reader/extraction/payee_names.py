@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from itertools import pairwise
 
-from reshipa.reader.extraction.names import clean_name
+from reshipa.reader.extraction.name_cleaning import clean_name
 from reshipa.reader.extraction.payee_patterns import (
     ADDRESS,
     ADDRESSEE,
@@ -42,7 +42,7 @@ class Name:
     def is_logo(self) -> bool:
         return self.is_in_header and self.height_ratio > _LOGO_HEIGHT_RATIO
 
-    def resembles(self, other: "Name") -> bool:
+    def is_similar_to(self, other: "Name") -> bool:
         """Check whether at least half of the shorter name recurs in the longer one."""
         return 2 * len(self.bigrams & other.bigrams) >= min(len(self.bigrams), len(other.bigrams))
 

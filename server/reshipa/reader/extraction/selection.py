@@ -9,9 +9,9 @@ from reshipa.reader.extraction.candidates import (
     sum_weights,
     weigh_digit_score,
 )
-from reshipa.reader.extraction.figure_roles import TOTAL_ROLES, Role
+from reshipa.reader.extraction.figure_roles import TOTAL_ROLES, FigureRole
 from reshipa.reader.extraction.figures import Figure, find_line_figures
-from reshipa.reader.extraction.names import clean_name, estimate_name_accuracy
+from reshipa.reader.extraction.name_cleaning import clean_name, estimate_name_accuracy
 from reshipa.reader.extraction.printed_dates import find_printed_dates
 from reshipa.reader.lines import Line, Segment
 from reshipa.reader.parsers import parse_payee
@@ -63,8 +63,8 @@ def _weigh_figure(figure: Figure) -> float:
         + weigh_digit_score(figure.digit_score)
         + sum_weights(
             (figure.has_currency_mark, 2.0),
-            (figure.role is Role.UNRELATED, -2.0),
-            (figure.role is Role.UNKNOWN and not figure.has_currency_mark, -1.2),
+            (figure.role is FigureRole.UNRELATED, -2.0),
+            (figure.role is FigureRole.UNKNOWN and not figure.has_currency_mark, -1.2),
             (figure.role in TOTAL_ROLES, 1.0),
             (figure.value < 10, -2.0),
         )

@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 from cv2.typing import MatLike
-from PIL.Image import Image, Resampling, Transform
+from PIL.Image import Image, Resampling, fromarray
 
 from reshipa.reader.box import Box
 
@@ -15,18 +15,23 @@ _MAX_LINE_WIDTH = 2400
 _MIN_RED_CONTRAST_RATIO = 0.7
 
 
-def crop_line(image: Image, box: Box, stretch: float = 1.0) -> MatLike:
-    """Cut `box` out of the RGB `image` as upright grey pixels, `stretch` times as wide."""
-    top_left, top_right, bottom_right, bottom_left = box.corners
-    line = image.transform(
-        (max(1, round(box.width)), max(1, round(box.height))),
-        Transform.QUAD,
-        (*top_left, *bottom_left, *bottom_right, *top_right),
-        Resampling.BILINEAR,
-        fillcolor="white",
+def crop_line(image: Image, box: Box, width_scale: float = 1.0) -> MatLike:
+    """Cut `box` out of the RGB `image` as upright grey pixels, `width_scale` times as wide."""
+    width = int(
+        np.clip(LINE_HEIGHT * box.aspect_ratio * width_scale, _MIN_LINE_WIDTH, _MAX_LINE_WIDTH)
     )
-    width = int(np.clip(LINE_HEIGHT * box.aspect_ratio * stretch, _MIN_LINE_WIDTH, _MAX_LINE_WIDTH))
-    pixels = remove_seal(np.asarray(line.resize((width, LINE_HEIGHT), Resampling.BILINEAR)))
+    size = (max(1, round(box.width)), max(1, round(box.height)))
+    corners = np.array(box.corners, np.float32)
+    left, top, patch_width, patch_height = cv2.boundingRect(corners)
+    left, top = min(max(left, 0), image.width - 1), min(max(top, 0), image.height - 1)
+    right, bottom = min(left + patch_width, image.width), min(top + patch_height, image.height)
+    transform = cv2.getAffineTransform(
+        corners[:3] - np.array((left, top), np.float32),
+        np.array(((0, 0), (size[0], 0), size), np.float32),
+    )
+    patch = np.asarray(image.crop((left, top, right, bottom)))
+    line = remove_seal(cv2.warpAffine(patch, transform, size, borderMode=cv2.BORDER_REPLICATE))
+    pixels = np.array(fromarray(line).resize((width, LINE_HEIGHT), Resampling.BILINEAR))
     return cv2.normalize(pixels, pixels, 0, 255, cv2.NORM_MINMAX)
 
 

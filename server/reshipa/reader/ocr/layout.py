@@ -8,9 +8,11 @@ from reshipa.reader.box import Box, merge_boxes, project_point
 # A shorter box has no reliable angle of its own.
 _MIN_DIRECTED_ASPECT_RATIO = 5
 _NEIGHBOR_COUNT = 5
-# Both in units of box height.
+# In units of box height.
 _MAX_BASELINE_OFFSET = 0.5
 _MAX_WORD_GAP = 0.6
+_MAX_OVERLAP = 1.5
+_MAX_MERGED_HEIGHT = 1.5
 
 
 def group_rows(boxes: list[Box]) -> list[list[Box]]:
@@ -23,7 +25,11 @@ def group_rows(boxes: list[Box]) -> list[list[Box]]:
     rows: list[list[Box]] = []
     for box in sorted(boxes, key=lambda box: positions[box][0]):
         offset, row = min(
-            ((_get_baseline_offset(row[-1], box), row) for row in rows if _precedes(row[-1], box)),
+            (
+                (_get_baseline_offset(row[-1], box), row)
+                for row in rows
+                if _is_left_of(row[-1], box)
+            ),
             key=lambda pair: pair[0],
             default=(0, None),
         )
@@ -53,8 +59,8 @@ def _get_gap(left: Box, right: Box) -> float:
     return (distance - (left.width + right.width) / 2) / min(left.height, right.height)
 
 
-def _precedes(left: Box, right: Box) -> bool:
-    return _get_gap(left, right) > -1.5
+def _is_left_of(left: Box, right: Box) -> bool:
+    return _get_gap(left, right) > -_MAX_OVERLAP
 
 
 def _get_baseline_offset(left: Box, right: Box) -> float:
@@ -72,7 +78,7 @@ def _merge_adjacent_boxes(row: list[Box]) -> list[Box]:
     for box in row[1:]:
         previous = merged[-1]
         union = merge_boxes([previous, box])
-        is_same_size = union.height < 1.5 * min(previous.height, box.height)
+        is_same_size = union.height < _MAX_MERGED_HEIGHT * min(previous.height, box.height)
         if is_same_size and _get_gap(previous, box) < _MAX_WORD_GAP:
             merged[-1] = union
         else:

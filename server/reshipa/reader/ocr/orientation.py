@@ -13,7 +13,7 @@ from reshipa.reader.box import Box
 from reshipa.reader.ocr.crop import crop_line
 from reshipa.reader.ocr.weights import ORIENTATION_MODEL_PATH
 
-_SAMPLE_COUNT = 5
+_SAMPLE_COUNT = 4
 _CLASSIFIER_ASPECT_RATIO = 4
 
 

@@ -24,7 +24,7 @@ class Recognizer:
     def __init__(self) -> None:
         options = onnxruntime.SessionOptions()
         options.intra_op_num_threads = 1
-        options.enable_cpu_mem_arena = False
+        # Every line has a different width, so a memory plan is never reused.
         options.enable_mem_pattern = False
         self._session = onnxruntime.InferenceSession(
             RECOGNITION_MODEL_PATH, options, providers=["CPUExecutionProvider"]

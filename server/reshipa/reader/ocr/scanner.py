@@ -10,7 +10,7 @@ from reshipa.reader.ocr.crop import crop_line
 from reshipa.reader.ocr.detector import Detector
 from reshipa.reader.ocr.layout import group_rows
 from reshipa.reader.ocr.orientation import OrientationClassifier, align_boxes, reverse_boxes
-from reshipa.reader.ocr.page import Page
+from reshipa.reader.ocr.page import FIRST_WIDTH_SCALE, Page
 from reshipa.reader.ocr.recognizer import Recognizer
 
 # Both exceed what a long receipt needs. They stop a page of dense text from
@@ -24,14 +24,14 @@ _LEGIBILITY_ASPECT_RATIO = 5
 
 
 @dataclass(frozen=True)
-class Models:
+class OcrModels:
     detector: Detector = field(default_factory=Detector)
     classifier: OrientationClassifier = field(default_factory=OrientationClassifier)
     recognizer: Recognizer = field(default_factory=Recognizer)
 
 
 class Scanner:
-    def __init__(self, models: Models, image: Image) -> None:
+    def __init__(self, models: OcrModels, image: Image) -> None:
         self.image = image
         self._models = models
         self._recognized_width = 0
@@ -44,7 +44,7 @@ class Scanner:
         return Page(group_rows(boxes), self._recognize_box)
 
     def is_inverted(self, boxes: list[Box]) -> bool:
-        """Ask the cheap classifier, and the recogniser when the classifier is undecided."""
+        """Classify the direction; if that is inconclusive, compare recogniser scores."""
         if not boxes:
             return False
         probability = self._models.classifier.estimate_inversion(self.image, boxes)
@@ -57,11 +57,15 @@ class Scanner:
         return self._measure_legibility(reverse_boxes(samples)) > self._measure_legibility(samples)
 
     def _measure_legibility(self, boxes: list[Box]) -> float:
-        return sum(score**2 for box in boxes for score in self._recognize_box(box, 0.7).scores)
+        return sum(
+            score**2
+            for box in boxes
+            for score in self._recognize_box(box, FIRST_WIDTH_SCALE).scores
+        )
 
-    def _recognize_box(self, box: Box, stretch: float) -> Segment:
+    def _recognize_box(self, box: Box, width_scale: float) -> Segment:
         if self._recognized_width >= _MAX_RECOGNIZED_WIDTH:
             return Segment(box)
-        pixels = crop_line(self.image, box, stretch)
+        pixels = crop_line(self.image, box, width_scale)
         self._recognized_width += pixels.shape[1]
         return Segment(box, *self._models.recognizer.recognize_line(pixels))

@@ -4,7 +4,7 @@ from reshipa.reader.extraction.amount import extract_amount
 from tests.reader.text_lines import create_lines
 
 
-def extract_best(*texts, **options):
+def extract_best_candidate(*texts, **options):
     return extract_amount(create_lines(*texts, **options))[0]
 
 
@@ -29,6 +29,8 @@ def extract_best(*texts, **options):
         "TOTAL  JPY 1,280",
         "合  言十  ¥1,280",
         "台十  ¥1,280",
+        "合  .計  1,280",
+        "金頼  ¥1,280",
         "合計  Y1,280",
         "合計-----¥1,280",
         "金額  ¥1,280(消費税等込み)",
@@ -43,7 +45,7 @@ def extract_best(*texts, **options):
     ],
 )
 def test_total_is_read_in_each_printed_form(text):
-    assert extract_best(text).value == "1280"
+    assert extract_best_candidate(text).value == "1280"
 
 
 @pytest.mark.parametrize(
@@ -96,17 +98,17 @@ def test_other_figure_is_never_a_candidate(text):
     ],
 )
 def test_total_is_chosen_among_other_figures(texts):
-    assert extract_best(*texts).value == "1280"
+    assert extract_best_candidate(*texts).value == "1280"
 
 
 def test_cross_checks_overrule_a_total_that_lost_a_digit():
-    best = extract_best("小計  ¥2,967", "合計  967", "お預り  ¥3,000", "お釣り  ¥33")
+    best = extract_best_candidate("小計  ¥2,967", "合計  967", "お預り  ¥3,000", "お釣り  ¥33")
 
     assert best.value == "2967"
 
 
 def test_total_below_the_subtotal_has_low_confidence():
-    assert extract_best("小計  ¥2,748", "外税  ¥219", "合計  ¥967").confidence < 0.6
+    assert extract_best_candidate("小計  ¥2,748", "外税  ¥219", "合計  ¥967").confidence < 0.6
 
 
 @pytest.mark.parametrize(
@@ -118,16 +120,16 @@ def test_total_below_the_subtotal_has_low_confidence():
     ],
 )
 def test_cross_check_raises_confidence(evidence):
-    unchecked = extract_best("合計  ¥1,280")
+    unchecked = extract_best_candidate("合計  ¥1,280")
 
-    assert extract_best("合計  ¥1,280", *evidence).confidence > unchecked.confidence
+    assert extract_best_candidate("合計  ¥1,280", *evidence).confidence > unchecked.confidence
 
 
 def test_two_conflicting_totals_have_low_confidence():
-    assert extract_best("合計  ¥1,280", "合計  ¥1,230").confidence < 0.6
+    assert extract_best_candidate("合計  ¥1,280", "合計  ¥1,230").confidence < 0.6
 
 
 def test_low_recognizer_score_lowers_confidence():
-    clear = extract_best("合計  ¥1,280")
+    clear = extract_best_candidate("合計  ¥1,280")
 
-    assert extract_best("合計  ¥1,280", score=0.5).confidence < clear.confidence
+    assert extract_best_candidate("合計  ¥1,280", score=0.5).confidence < clear.confidence

@@ -2,14 +2,14 @@ from dataclasses import replace
 
 import pytest
 
-from reshipa.reader.extraction.names import clean_name
+from reshipa.reader.extraction.name_cleaning import clean_name
 from reshipa.reader.extraction.payee import extract_payee
 from tests.reader.text_lines import create_lines
 
 ITEMS = ["2026年5月12日", *["事務用品  ¥160"] * 8, "合計  ¥1,280"]
 
 
-def extract_best(*texts, **options):
+def extract_best_candidate(*texts, **options):
     return extract_payee(create_lines(*texts, **options))[0]
 
 
@@ -32,7 +32,7 @@ def extract_best(*texts, **options):
     ],
 )
 def test_issuer_is_chosen(texts, expected):
-    assert extract_best(*texts).value == expected
+    assert extract_best_candidate(*texts).value == expected
 
 
 @pytest.mark.parametrize(
@@ -71,7 +71,7 @@ def test_other_text_is_never_a_candidate(text):
     ],
 )
 def test_name_is_cleaned(text, expected):
-    assert extract_best(text).value == expected
+    assert extract_best_candidate(text).value == expected
 
 
 def test_uncertain_first_character_is_removed_as_an_emblem():
@@ -81,4 +81,7 @@ def test_uncertain_first_character_is_removed_as_an_emblem():
 
 
 def test_poorly_recognized_name_has_low_confidence():
-    assert extract_best("#ひだまりマート", "TEL 099-555-0142", *ITEMS, score=0.8).confidence < 0.6
+    assert (
+        extract_best_candidate("#ひだまりマート", "TEL 099-555-0142", *ITEMS, score=0.8).confidence
+        < 0.6
+    )

@@ -4,7 +4,7 @@ from reshipa.reader.extraction.receipt_date import extract_receipt_date
 from tests.reader.text_lines import TODAY, create_lines
 
 
-def extract_all(*texts):
+def extract_candidates(*texts):
     return extract_receipt_date(create_lines(*texts), TODAY)
 
 
@@ -33,7 +33,7 @@ def extract_all(*texts):
     ],
 )
 def test_date_is_read_in_each_printed_form(text):
-    assert extract_all(text)[0].value == "2026-05-12"
+    assert extract_candidates(text)[0].value == "2026-05-12"
 
 
 @pytest.mark.parametrize(
@@ -50,25 +50,25 @@ def test_date_is_read_in_each_printed_form(text):
     ],
 )
 def test_other_date_is_never_a_candidate(texts):
-    assert extract_all(*texts) == []
+    assert extract_candidates(*texts) == []
 
 
 def test_parking_slip_gives_the_day_of_payment():
-    best, _ = extract_all("入庫  2026/05/11 21:05", "精算  2026/05/12 08:40")
+    best, _ = extract_candidates("入庫  2026/05/11 21:05", "精算  2026/05/12 08:40")
 
     assert best.value == "2026-05-12"
 
 
 def test_entry_date_supplies_the_year_of_a_payment_date():
-    best, *_ = extract_all("入庫  2025年5月11日 21:05", "精算  5月12日 08:40")
+    best, *_ = extract_candidates("入庫  2025年5月11日 21:05", "精算  5月12日 08:40")
 
     assert best.value == "2025-05-12"
 
 
 def test_matching_weekday_raises_confidence():
-    (without_weekday,) = extract_all("2026年5月12日")
+    (without_weekday,) = extract_candidates("2026年5月12日")
 
-    assert extract_all("2026年5月12日(火)")[0].confidence > without_weekday.confidence
+    assert extract_candidates("2026年5月12日(火)")[0].confidence > without_weekday.confidence
 
 
 @pytest.mark.parametrize(
@@ -81,4 +81,4 @@ def test_matching_weekday_raises_confidence():
     ],
 )
 def test_doubtful_date_has_low_confidence(texts):
-    assert extract_all(*texts)[0].confidence < 0.6
+    assert extract_candidates(*texts)[0].confidence < 0.6

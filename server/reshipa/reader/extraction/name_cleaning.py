@@ -11,7 +11,7 @@ _LEADING_LABEL = re.compile(
 )
 _TRAILING_DETAIL = re.compile(
     r"[\s(]*(?:(?<![A-Za-z])(?:TEL|Tel|FAX)(?![A-Za-z])|電話|(?:事業者)?登.?[番香播]号|〒"
-    r"|T[0-9-]{13}|0[0-9]{1,3}-[0-9]{2,4}-).*|\s印$"
+    r"|T[0-9-]{13}|0[0-9]{1,3}-[0-9]{2,4}-).*|\s印$|\s*(?:税率|No\.? ?[0-9]{2}|#[0-9]).*"
 )
 _EDGE_SYMBOLS = re.compile(r"^[^\w(]+|^[O0] |[^\w).!]+$")
 # A letter-spaced name: 若 葉 交 通.
