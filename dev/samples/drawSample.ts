@@ -1,10 +1,5 @@
-import {
-  clamp,
-  getDistance,
-  type Quadrilateral,
-  type Size,
-  toPixelCoordinates,
-} from '@/features/crop/domain/geometry';
+import { clamp, getDistance, type Size } from '@/common/geometry';
+import { type Quadrilateral, toPixelCoordinates } from '@/features/crop/domain/corners';
 import { applyHomography, getFlatteningHomography } from '@/features/crop/domain/homography';
 
 import { BODY_FONT_SIZE, type Paper } from './papers';

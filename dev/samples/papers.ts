@@ -1,4 +1,4 @@
-import type { Size } from '@/features/crop/domain/geometry';
+import type { Size } from '@/common/geometry';
 import type { FieldName } from '@/features/receipts/domain/receipt';
 import { formatEraYear, formatYen } from '@/features/receipts/presentation/formatters';
 

@@ -1,10 +1,5 @@
-import {
-  type Corners,
-  FULL_FRAME_CORNERS,
-  mapCorners,
-  type Point,
-  type Size,
-} from '@/features/crop/domain/geometry';
+import type { Point, Size } from '@/common/geometry';
+import { type Corners, FULL_FRAME_CORNERS, mapCorners } from '@/features/crop/domain/corners';
 import type { FieldName, ReceiptValues } from '@/features/receipts/domain/receipt';
 
 import {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Point } from '@/common/geometry';
 
 import { SAMPLE_NAMES } from '../samples/samples';
 

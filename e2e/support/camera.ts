@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Point } from '@/common/geometry';
 import type { Translate } from '@/infrastructure/localization/translator';
 
 import { createSample, type SampleName } from '../../dev/samples/samples';

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Point } from '@/common/geometry';
 
 /** Returns the grey level, 0–255, that `element` shows at `point` in its 0–1 coordinates. */
 export async function getLuminance(element: Locator, point: Point) {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Point } from '@/common/geometry';
 import type { FieldName } from '@/features/receipts/domain/receipt';
 import type { Translate } from '@/infrastructure/localization/translator';
 

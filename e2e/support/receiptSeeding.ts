@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import dayjs from 'dayjs';
 import sharp from 'sharp';
 
-import { FULL_FRAME_CORNERS } from '@/features/crop/domain/geometry';
+import { FULL_FRAME_CORNERS } from '@/features/crop/domain/corners';
 import type { ReceiptValues } from '@/features/receipts/domain/receipt';
 import { formatYen } from '@/features/receipts/presentation/formatters';
 import type { ReceiptMutation } from '@/infrastructure/api/generated';

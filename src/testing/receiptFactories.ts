@@ -1,4 +1,4 @@
-import { FALLBACK_CORNERS } from '@/features/crop/domain/geometry';
+import { FALLBACK_CORNERS } from '@/features/crop/domain/corners';
 import type { DraftInput } from '@/features/receipts/data/receiptCommands';
 import {
   createEmptyDraft,

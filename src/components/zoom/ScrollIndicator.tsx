@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import type { Frame } from '@/common/geometry';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { RADIUS, SPACING } from '@/infrastructure/theme/tokens';
-
-import type { Frame } from './zoomGeometry';
 
 interface ScrollIndicatorProps {
   frame: DerivedValue<Frame>;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Point } from '@/common/geometry';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/infrastructure/theme/tokens';

@@ -8,11 +8,10 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Frame, Point } from '@/common/geometry';
 
 import {
   FIT_ZOOM,
-  type Frame,
   getImageFrame,
   scaleImage,
   translateImage,

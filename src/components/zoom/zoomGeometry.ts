@@ -1,12 +1,9 @@
-import { clamp, type Point, type Size } from '@/features/crop/domain/geometry';
+import { clamp, type Frame, type Point, type Size } from '@/common/geometry';
 
 /** The size of the viewport in points, and the width ÷ height of the image in it. */
 export interface Viewport extends Size {
   imageAspectRatio: number;
 }
-
-/** A rectangle in points, relative to the viewport. */
-export type Frame = Point & Size;
 
 /**
  * The requested image width in points, and the 0–1 image coordinates to centre. `getImageFrame`

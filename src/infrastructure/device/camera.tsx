@@ -2,7 +2,7 @@ import { Camera as ExpoCamera, CameraView, type PermissionResponse } from 'expo-
 import { type ComponentType, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Point } from '@/common/geometry';
 
 /** After `denied` the app may ask again. `blocked` can be changed only in the system settings. */
 export type CameraPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';

@@ -1,7 +1,7 @@
 import { ImageFormat, Skia, type SkImage, type SkRect } from '@shopify/react-native-skia';
 import type { ActionCrop, SaveOptions } from 'expo-image-manipulator';
 
-import type { Size } from '@/features/crop/domain/geometry';
+import type { Size } from '@/common/geometry';
 
 import { decodeBytes, drawImage, readTestFile, writeTestFile } from './testImages';
 

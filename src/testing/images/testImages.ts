@@ -9,8 +9,9 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 
+import type { Size } from '@/common/geometry';
 import type { Photo } from '@/features/crop/data/photo';
-import { type Corners, type Size, toPixelCoordinates } from '@/features/crop/domain/geometry';
+import { type Corners, toPixelCoordinates } from '@/features/crop/domain/corners';
 
 export const PHOTO_SIZE: Size = { width: 450, height: 600 };
 export const PAPER_CORNERS: Corners = [

@@ -1,4 +1,4 @@
-import type { Size } from '@/features/crop/domain/geometry';
+import type { Size } from '@/common/geometry';
 import { DEFAULT_FOCAL_LENGTH_MM } from '@/features/crop/domain/perspective';
 
 /** The diagonal of a 4:3 sensor divided by its long side. */

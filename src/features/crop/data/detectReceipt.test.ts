@@ -1,8 +1,8 @@
+import { getDistance } from '@/common/geometry';
 import { createTestPhoto, loadSkia, PAPER_CORNERS } from '@/testing/images/testImages';
 import { isolatedWorkletRunner } from '@/testing/workletInspection';
 
 import { detectReceipt } from './detectReceipt';
-import { getDistance } from '../domain/geometry';
 
 beforeAll(loadSkia);
 afterEach(() => jest.useRealTimers());

@@ -1,5 +1,6 @@
 import type { SkData } from '@shopify/react-native-skia';
 
+import type { Size } from '@/common/geometry';
 import { runWithTimeout } from '@/common/runWithTimeout';
 import type { WorkletRunner } from '@/infrastructure/device/workletRunner';
 
@@ -8,7 +9,6 @@ import type { Photo } from './photo';
 import { runWithFileData } from './runWithFileData';
 import { decodeImage, readResizedPixels, runWithDisposal } from './skiaImages';
 import { analyzePhoto, type PhotoAnalysis } from '../domain/analyzePhoto';
-import type { Size } from '../domain/geometry';
 import { ANALYSIS_LONG_SIDE_PX } from '../domain/image';
 
 const DETECTION_TIMEOUT_MS = 8000;

@@ -16,7 +16,7 @@ import {
 import { isolatedWorkletRunner } from '@/testing/workletInspection';
 
 import { flattenImage } from './flattenImage';
-import { FULL_FRAME_CORNERS, shiftCorners } from '../domain/geometry';
+import { FULL_FRAME_CORNERS, shiftCorners } from '../domain/corners';
 import { DEFAULT_FOCAL_LENGTH_MM } from '../domain/perspective';
 
 beforeAll(loadSkia);

@@ -1,13 +1,14 @@
 import { ImageFormat, type SkData } from '@shopify/react-native-skia';
 
+import type { Size } from '@/common/geometry';
 import type { WorkletRunner } from '@/infrastructure/device/workletRunner';
 
 import { getOutputSizes, getWarpSize, type OutputKind } from './imageSizes';
 import type { Photo } from './photo';
 import { runWithFileData } from './runWithFileData';
 import { decodeImage, resizeImage, warpImage, runWithDisposal } from './skiaImages';
+import type { Corners } from '../domain/corners';
 import { getFlattenedSize } from '../domain/flattenedSize';
-import type { Corners, Size } from '../domain/geometry';
 import { getFlatteningHomography, type Homography } from '../domain/homography';
 
 /** JPEG bytes without EXIF data. */

@@ -1,4 +1,4 @@
-import type { Size } from '../domain/geometry';
+import type { Size } from '@/common/geometry';
 
 /** Keeps the photos of 12 and 13 MP cameras as they are, and about halves the sides at 48 MP. */
 const MAX_PIXEL_COUNT = 13_000_000;

@@ -1,10 +1,10 @@
 import { SaveFormat } from 'expo-image-manipulator';
 
+import type { Size } from '@/common/geometry';
 import type { ImageFiles } from '@/infrastructure/device/imageFiles';
 import { type ImageTransform, renderImage } from '@/infrastructure/device/imageManipulation';
 
 import { getPreviewSize, limitPixelCount } from './imageSizes';
-import type { Size } from '../domain/geometry';
 
 /** An upright JPEG without EXIF data. Every later step can ignore orientation and format. */
 export interface Photo {

@@ -12,7 +12,8 @@ import {
   type SkSurface,
 } from '@shopify/react-native-skia';
 
-import type { Size } from '../domain/geometry';
+import type { Size } from '@/common/geometry';
+
 import type { Homography } from '../domain/homography';
 import type { RgbaImage } from '../domain/image';
 

@@ -1,6 +1,5 @@
 'worklet';
 
-import { detectPaper, type PaperDetection } from './detectCorners';
 import {
   type Corners,
   FALLBACK_CORNERS,
@@ -8,7 +7,8 @@ import {
   interpolateCorners,
   mapCorners,
   toPixelCoordinates,
-} from './geometry';
+} from './corners';
+import { detectPaper, type PaperDetection } from './detectCorners';
 import { hasGlare, isDark, samplePatches } from './hints/exposure';
 import { isBlurred } from './hints/sharpness';
 import type { RgbaImage } from './image';

@@ -1,5 +1,7 @@
+import { getDistance } from '@/common/geometry';
+
+import { FULL_FRAME_CORNERS } from './corners';
 import { detectCorners } from './detectCorners';
-import { FULL_FRAME_CORNERS, getDistance } from './geometry';
 import { applyGain } from './testing/degradations';
 import { drawImage, WHITE } from './testing/drawImage';
 import { computeIou } from './testing/iou';

@@ -1,5 +1,16 @@
 'worklet';
 
+import { getDistance, type Size } from '@/common/geometry';
+
+import {
+  type Corners,
+  FULL_FRAME_CORNERS,
+  getSignedArea,
+  isConvexClockwise,
+  mapCorners,
+  type Quadrilateral,
+  shiftCorners,
+} from './corners';
 import { type Candidate, findCandidates } from './detection/candidates';
 import { enclosePrint } from './detection/enclosePrint';
 import { collectEvidence, type Evidence } from './detection/evidence';
@@ -8,17 +19,6 @@ import { measureMaterial } from './detection/interiorFeatures';
 import { refineOutline } from './detection/refineOutline';
 import { scoreCandidate } from './detection/scoreCandidate';
 import { createWorkingImage } from './detection/workingImage';
-import {
-  type Corners,
-  FULL_FRAME_CORNERS,
-  getDistance,
-  getSignedArea,
-  isConvexClockwise,
-  mapCorners,
-  type Quadrilateral,
-  shiftCorners,
-  type Size,
-} from './geometry';
 import type { RgbaImage } from './image';
 
 export interface PaperDetection {

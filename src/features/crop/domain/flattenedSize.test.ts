@@ -1,5 +1,5 @@
+import { FULL_FRAME_CORNERS, mapCorners } from './corners';
 import { getFlattenedSize } from './flattenedSize';
-import { FULL_FRAME_CORNERS, mapCorners } from './geometry';
 import { projectPaper } from './testing/camera';
 import { createRandom } from './testing/noise';
 

@@ -1,4 +1,6 @@
-import { type Corners, getDistance, type Size, toPixelCoordinates } from './geometry';
+import { getDistance, type Size } from '@/common/geometry';
+
+import { type Corners, toPixelCoordinates } from './corners';
 import { DEFAULT_FOCAL_LENGTH_MM, recoverPaperShape } from './perspective';
 
 /** Standard deviation of ln(actual focal length / assumed focal length). */

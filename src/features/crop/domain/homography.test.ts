@@ -1,4 +1,4 @@
-import { type Corners, toPixelCoordinates } from './geometry';
+import { type Corners, toPixelCoordinates } from './corners';
 import { applyHomography, getFlatteningHomography } from './homography';
 import { getBoxCorners } from './testing/drawImage';
 

@@ -1,12 +1,8 @@
 'worklet';
 
-import {
-  type Corners,
-  type Point,
-  type Quadrilateral,
-  type Size,
-  toPixelCoordinates,
-} from './geometry';
+import type { Point, Size } from '@/common/geometry';
+
+import { type Corners, type Quadrilateral, toPixelCoordinates } from './corners';
 
 /** A 3×3 projective matrix in row-major order, which is also Skia's layout. */
 export type Homography = [number, number, number, number, number, number, number, number, number];

@@ -1,6 +1,6 @@
 'worklet';
 
-import type { Size } from './geometry';
+import type { Size } from '@/common/geometry';
 
 /** Unpremultiplied 8-bit RGBA pixels in row-major order, 4-byte aligned, with no row padding. */
 export interface RgbaImage extends Size {

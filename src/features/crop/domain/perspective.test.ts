@@ -1,4 +1,4 @@
-import { toPixelCoordinates } from './geometry';
+import { toPixelCoordinates } from './corners';
 import { recoverPaperShape } from './perspective';
 import { projectPaper } from './testing/camera';
 

@@ -1,6 +1,8 @@
 'worklet';
 
-import { mapCorners, type Quadrilateral, type Size } from './geometry';
+import type { Size } from '@/common/geometry';
+
+import { mapCorners, type Quadrilateral } from './corners';
 import { getUnitSquareHomography } from './homography';
 
 /** The parallelogram in space that a camera sees as a given outline. */

@@ -1,3 +1,5 @@
+import { getDistance } from '@/common/geometry';
+
 import {
   fitPhotoFrame,
   getMagnifierCenter,
@@ -5,7 +7,7 @@ import {
   MAGNIFIER_SIZE,
   moveCorner,
 } from './editorGeometry';
-import { FALLBACK_CORNERS, getDistance, shiftCorners } from '../domain/geometry';
+import { FALLBACK_CORNERS, shiftCorners } from '../domain/corners';
 
 test('insets the photo from the sides of the editor', () => {
   const frame = fitPhotoFrame({ width: 3000, height: 4000 }, { width: 356, height: 600 });

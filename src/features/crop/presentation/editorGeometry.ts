@@ -1,9 +1,8 @@
 'worklet';
 
-import { clamp, type Corners, mapCorners, type Point, type Size } from '../domain/geometry';
+import { clamp, type Frame, type Point, type Size } from '@/common/geometry';
 
-/** The position and size of the displayed photo, in layout coordinates of the editor. */
-export type PhotoFrame = Point & Size;
+import { type Corners, mapCorners } from '../domain/corners';
 
 export const HANDLE_TOUCH_SIZE = 56;
 export const MAGNIFIER_SIZE = 108;
@@ -12,7 +11,7 @@ export const MAGNIFIER_SIZE = 108;
 const MAGNIFIER_OFFSET = 96;
 
 /** The inset keeps every handle inside the editor and away from the system's Back gesture. */
-export function fitPhotoFrame(photoSize: Size, editorSize: Size): PhotoFrame {
+export function fitPhotoFrame(photoSize: Size, editorSize: Size): Frame {
   const scale = Math.min(
     Math.max(1, editorSize.width - HANDLE_TOUCH_SIZE) / photoSize.width,
     Math.max(1, editorSize.height - HANDLE_TOUCH_SIZE) / photoSize.height,
@@ -35,11 +34,11 @@ export function getQuarterTurns([first, second, third, fourth]: Corners): number
   return (4 - Math.round(angle / (Math.PI / 2))) % 4;
 }
 
-export function toFramePoint({ x, y }: Point, frame: PhotoFrame): Point {
+export function toFramePoint({ x, y }: Point, frame: Frame): Point {
   return { x: frame.x + x * frame.width, y: frame.y + y * frame.height };
 }
 
-export function getOutlinePath(corners: Corners, frame: PhotoFrame): string {
+export function getOutlinePath(corners: Corners, frame: Frame): string {
   const points = corners.map((corner) => toFramePoint(corner, frame));
   return `M${points.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}Z`;
 }

@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import type { Point } from '@/common/geometry';
 import { fakeWorkletRunner } from '@/testing/fakeWorkletRunner';
 import { createTestPhoto, PAPER_CORNERS } from '@/testing/images/testImages';
 import { renderApp } from '@/testing/renderApp';
 
 import type { PhotoAnalysis } from '../domain/analyzePhoto';
-import type { Point } from '../domain/geometry';
 
 /** Lays the editor out so that a 3:4 photo is displayed at 300 × 400. */
 export async function layOutEditor() {

@@ -1,4 +1,4 @@
-import { clamp, type Point, type Size } from '@/features/crop/domain/geometry';
+import { clamp, type Point, type Size } from '@/common/geometry';
 import type { Region } from '@/features/receipts/domain/receipt';
 
 /** The context that the reader needs above and below a region, in image widths. */

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Point } from '@/common/geometry';
 import type { Receipt } from '@/features/receipts/domain/receipt';
 import { drawEmptyPhoto, writeTestFile } from '@/testing/images/testImages';
 

@@ -1,4 +1,4 @@
-import { clamp } from '@/features/crop/domain/geometry';
+import { clamp } from '@/common/geometry';
 import type { ApiClient } from '@/infrastructure/api/apiClient';
 import { ApiError } from '@/infrastructure/api/apiError';
 import {

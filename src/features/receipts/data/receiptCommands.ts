@@ -1,5 +1,5 @@
 import { AppError } from '@/common/appError';
-import type { Corners } from '@/features/crop/domain/geometry';
+import type { Corners } from '@/features/crop/domain/corners';
 import type { SyncContext } from '@/features/sync/data/syncContext';
 import {
   type ConflictChoice,

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@/common/appError';
-import type { Corners } from '@/features/crop/domain/geometry';
+import type { Corners } from '@/features/crop/domain/corners';
 
 import type { ReceiptStatus } from './receiptStatus';
 

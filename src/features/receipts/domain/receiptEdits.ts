@@ -1,4 +1,4 @@
-import type { Corners } from '@/features/crop/domain/geometry';
+import type { Corners } from '@/features/crop/domain/corners';
 
 import {
   type FieldRead,

@@ -1,4 +1,4 @@
-import { FULL_FRAME_CORNERS } from '@/features/crop/domain/geometry';
+import { FULL_FRAME_CORNERS } from '@/features/crop/domain/corners';
 import { fakeApi } from '@/testing/api/fakeApi';
 import { AMOUNT_READ, buildDraftInput, RECEIPT_VALUES } from '@/testing/receiptFactories';
 import { createTestAccount, type TestAccount } from '@/testing/testAccount';

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { Point } from '@/features/crop/domain/geometry';
+import type { Point } from '@/common/geometry';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { RADIUS } from '@/infrastructure/theme/tokens';
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import type { Point } from '@/common/geometry';
 import { IconButton } from '@/components/IconButton';
-import type { Point } from '@/features/crop/domain/geometry';
 import { useAppServices } from '@/infrastructure/device/AppServices';
 import type { CameraHandle } from '@/infrastructure/device/camera';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';

@@ -1,6 +1,8 @@
 'worklet';
 
-import { getDistance, getSignedArea, interpolateCorners, type Quadrilateral } from '../geometry';
+import { getDistance } from '@/common/geometry';
+
+import { getSignedArea, interpolateCorners, type Quadrilateral } from '../corners';
 import { getMean } from '../statistics';
 import { getColorSimilarity } from './color';
 import type { Evidence } from './evidence';

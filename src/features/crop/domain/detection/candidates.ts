@@ -5,7 +5,7 @@ import {
   isConvexClockwise,
   type Quadrilateral,
   toPixelCoordinates,
-} from '../geometry';
+} from '../corners';
 import { selectTopWeighted } from '../statistics';
 import { getColorPenalty, getShapePenalty } from './candidatePenalties';
 import type { Evidence } from './evidence';

@@ -1,6 +1,7 @@
 'worklet';
 
-import { clamp } from '../geometry';
+import { clamp } from '@/common/geometry';
+
 import { getSquaredCosine } from './edges';
 import { getPosition, type Line } from './line';
 import type { SegmentMap } from './segments';

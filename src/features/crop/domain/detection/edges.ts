@@ -1,6 +1,7 @@
 'worklet';
 
-import type { Size } from '../geometry';
+import type { Size } from '@/common/geometry';
+
 import { BLUR_GAIN, type Plane } from './plane';
 
 interface Gradients {

@@ -1,6 +1,8 @@
 'worklet';
 
-import { getDistance, getSignedArea, mapCorners, type Quadrilateral } from '../geometry';
+import { getDistance } from '@/common/geometry';
+
+import { getSignedArea, mapCorners, type Quadrilateral } from '../corners';
 import { getLuma, type RgbaImage } from '../image';
 import { getChromaDistance, getLumaContrast, getPixelColor, type SurfaceColor } from './color';
 import { createLine, getPoint, getSides, intersectLines, type Line } from './line';

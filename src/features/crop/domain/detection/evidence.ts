@@ -1,6 +1,7 @@
 'worklet';
 
-import type { Size } from '../geometry';
+import type { Size } from '@/common/geometry';
+
 import { selectPrintSegments, weighBoundarySegments } from './classifySegments';
 import { findEdges } from './edges';
 import { measureSupport, type SupportedLine } from './edgeSupport';

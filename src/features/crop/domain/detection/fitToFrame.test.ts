@@ -1,5 +1,5 @@
 import { fitToFrame, isOutsideFrame } from './fitToFrame';
-import type { Corners } from '../geometry';
+import type { Corners } from '../corners';
 import { getBoxCorners } from '../testing/drawImage';
 
 function createDiamond(topY: number): Corners {

@@ -1,6 +1,8 @@
 'worklet';
 
-import { clamp, type Corners, FULL_FRAME_CORNERS, mapCorners } from '../geometry';
+import { clamp } from '@/common/geometry';
+
+import { type Corners, FULL_FRAME_CORNERS, mapCorners } from '../corners';
 
 /** Distances from the border as fractions of the photo's size; negative is outside it. */
 const MIN_CORNER_MARGIN = -0.015;

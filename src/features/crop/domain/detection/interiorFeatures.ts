@@ -1,6 +1,8 @@
 'worklet';
 
-import { getDistance, interpolateCorners, type Quadrilateral } from '../geometry';
+import { getDistance } from '@/common/geometry';
+
+import { interpolateCorners, type Quadrilateral } from '../corners';
 import { applyHomography, getUnitSquareHomography, invertHomography } from '../homography';
 import { getMean, getQuantile, saturateValue } from '../statistics';
 import { getColorSimilarity, getShadowSimilarity, type SurfaceColor } from './color';

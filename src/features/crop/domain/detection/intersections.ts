@@ -1,6 +1,7 @@
 'worklet';
 
-import type { Point, Size } from '../geometry';
+import type { Point, Size } from '@/common/geometry';
+
 import { getPrefixSum, type SupportedLine } from './edgeSupport';
 import { getCosine, getPosition, intersectLines, type Line } from './line';
 

@@ -1,6 +1,8 @@
 'worklet';
 
-import type { Point, Quadrilateral } from '../geometry';
+import type { Point } from '@/common/geometry';
+
+import type { Quadrilateral } from '../corners';
 
 /** An infinite line through (x, y) with a unit direction. */
 export interface Line extends Point {

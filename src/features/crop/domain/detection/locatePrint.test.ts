@@ -1,8 +1,9 @@
+import { getDistance } from '@/common/geometry';
+
 import { getColorDistance, getPixelColor } from './color';
 import { locatePrint } from './locatePrint';
 import { separateInk } from './surface';
 import { createWorkingImage } from './workingImage';
-import { getDistance } from '../geometry';
 import { createStrokes, drawImage, WHITE } from '../testing/drawImage';
 
 const image = drawImage(WHITE, [

@@ -1,6 +1,7 @@
 'worklet';
 
-import { clamp, type Point } from '../geometry';
+import { clamp, type Point } from '@/common/geometry';
+
 import { LUMA_OFFSET, type SurfaceColor } from './color';
 import { sampleSurface, type Surface, SURFACE_SCALE, type SurfaceSample } from './surface';
 

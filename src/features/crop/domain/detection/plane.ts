@@ -1,6 +1,6 @@
 'worklet';
 
-import type { Size } from '../geometry';
+import type { Size } from '@/common/geometry';
 
 /** One channel of an image, in row-major order. */
 export interface Plane extends Size {

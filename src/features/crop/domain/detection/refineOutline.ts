@@ -1,13 +1,8 @@
 'worklet';
 
-import {
-  getDistance,
-  getSignedArea,
-  isConvexClockwise,
-  mapCorners,
-  type Point,
-  type Quadrilateral,
-} from '../geometry';
+import { getDistance, type Point } from '@/common/geometry';
+
+import { getSignedArea, isConvexClockwise, mapCorners, type Quadrilateral } from '../corners';
 import type { RgbaImage } from '../image';
 import { getSum } from '../statistics';
 import {

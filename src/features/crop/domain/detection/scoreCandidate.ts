@@ -1,6 +1,6 @@
 'worklet';
 
-import { interpolateCorners } from '../geometry';
+import { interpolateCorners } from '../corners';
 import { DEFAULT_FOCAL_LENGTH_MM, recoverPaperShape } from '../perspective';
 import { getMean, getSum, saturateValue } from '../statistics';
 import type { Candidate } from './candidates';

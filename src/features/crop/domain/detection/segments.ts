@@ -1,6 +1,7 @@
 'worklet';
 
-import type { Point } from '../geometry';
+import type { Point } from '@/common/geometry';
+
 import { saturateValue } from '../statistics';
 import { type EdgeMap, getSquaredCosine } from './edges';
 import { fitLine, getPoint, getPosition, type Line } from './line';

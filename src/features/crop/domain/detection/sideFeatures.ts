@@ -1,6 +1,7 @@
 'worklet';
 
-import { getDistance, type Point } from '../geometry';
+import { getDistance, type Point } from '@/common/geometry';
+
 import { saturateValue } from '../statistics';
 import {
   getChromaDistance,

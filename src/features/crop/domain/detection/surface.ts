@@ -1,6 +1,7 @@
 'worklet';
 
-import type { Size } from '../geometry';
+import type { Size } from '@/common/geometry';
+
 import { LUMA_OFFSET, type SurfaceColor } from './color';
 import { getPoint, type Line } from './line';
 import { BLUR_GAIN, blurPlane, createPlane, dilatePlane, erodePlane, type Plane } from './plane';

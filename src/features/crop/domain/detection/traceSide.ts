@@ -1,6 +1,7 @@
 'worklet';
 
-import { clamp, getDistance, type Point } from '../geometry';
+import { clamp, getDistance, type Point } from '@/common/geometry';
+
 import type { RgbaImage } from '../image';
 import { createLine, getPoint, type WeightedPoint } from './line';
 import { scoreBoundaryOffsets } from './sideProfile';

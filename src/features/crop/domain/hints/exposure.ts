@@ -1,6 +1,6 @@
 'worklet';
 
-import { interpolateCorners, type Quadrilateral } from '../geometry';
+import { interpolateCorners, type Quadrilateral } from '../corners';
 import { getLuma, type RgbaImage } from '../image';
 import { getQuantile } from '../statistics';
 

@@ -1,6 +1,8 @@
 'worklet';
 
-import { interpolateCorners, type Point, type Quadrilateral } from '../geometry';
+import type { Point } from '@/common/geometry';
+
+import { interpolateCorners, type Quadrilateral } from '../corners';
 import { getLuma, type RgbaImage } from '../image';
 import { getMean } from '../statistics';
 

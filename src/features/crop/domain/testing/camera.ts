@@ -1,4 +1,6 @@
-import { type Corners, FULL_FRAME_CORNERS, mapCorners, type Size } from '../geometry';
+import type { Size } from '@/common/geometry';
+
+import { type Corners, FULL_FRAME_CORNERS, mapCorners } from '../corners';
 
 export interface PaperPose {
   /** Physical width divided by height. */

@@ -1,4 +1,4 @@
-import { getSignedArea, interpolateCorners, toPixelCoordinates } from '../geometry';
+import { getSignedArea, interpolateCorners, toPixelCoordinates } from '../corners';
 import type { RgbaImage } from '../image';
 import { hashCoordinates } from './noise';
 import type { Scene } from './renderScene';

@@ -1,4 +1,4 @@
-import type { Quadrilateral } from '../geometry';
+import type { Quadrilateral } from '../corners';
 import type { RgbaImage } from '../image';
 import type { Color } from './noise';
 

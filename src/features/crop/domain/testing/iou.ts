@@ -1,4 +1,6 @@
-import { type Corners, getCrossProduct, type Point } from '../geometry';
+import type { Point } from '@/common/geometry';
+
+import { type Corners, getCrossProduct } from '../corners';
 
 function getPolygonArea(polygon: Point[]): number {
   const doubledArea = polygon.reduce((sum, point, index) => {

@@ -1,10 +1,6 @@
-import {
-  type Corners,
-  getSignedArea,
-  type Quadrilateral,
-  type Size,
-  toPixelCoordinates,
-} from '../geometry';
+import type { Size } from '@/common/geometry';
+
+import { type Corners, getSignedArea, type Quadrilateral, toPixelCoordinates } from '../corners';
 import { getUnitSquareHomography, invertHomography } from '../homography';
 import { ANALYSIS_LONG_SIDE_PX, type RgbaImage } from '../image';
 import { type BackgroundName, createBackground, type Shader } from './backgrounds';

@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Size } from '@/common/geometry';
+
 import { CornerHandle } from './CornerHandle';
 import { CropOutline } from './CropOutline';
 import { Magnifier } from './Magnifier';
 import { RotatedPhoto } from './RotatedPhoto';
 import type { Photo } from '../../data/photo';
-import type { Corners, Size } from '../../domain/geometry';
+import type { Corners } from '../../domain/corners';
 import { fitPhotoFrame, rotateSize } from '../editorGeometry';
 import { useAnimatedCorners } from '../hooks/useAnimatedCorners';
 

@@ -4,12 +4,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Frame, Point } from '@/common/geometry';
 import { useTranslation } from '@/infrastructure/localization/LocalizationProvider';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { RADIUS } from '@/infrastructure/theme/tokens';
 
-import type { Corners, Point } from '../../domain/geometry';
-import { HANDLE_TOUCH_SIZE, moveCorner, type PhotoFrame, toFramePoint } from '../editorGeometry';
+import type { Corners } from '../../domain/corners';
+import { HANDLE_TOUCH_SIZE, moveCorner, toFramePoint } from '../editorGeometry';
 import type { AnimatedCorners } from '../hooks/useAnimatedCorners';
 
 const CORNERS = [
@@ -26,7 +27,7 @@ interface CornerHandleProps {
   index: number;
   corners: Corners;
   animatedCorners: AnimatedCorners;
-  frame: PhotoFrame;
+  frame: Frame;
   disabled: boolean;
   onChange: (corners: Corners) => void;
 }

@@ -17,7 +17,7 @@ import { CropStatus, type CropStatusName, type DetectionStatus } from './CropSta
 import { PhotoHintCallout } from './PhotoHintCallout';
 import type { Photo } from '../../data/photo';
 import type { PhotoHint } from '../../domain/analyzePhoto';
-import { type Corners, validateCorners } from '../../domain/geometry';
+import { type Corners, validateCorners } from '../../domain/corners';
 import { useCropSelection } from '../hooks/useCropSelection';
 
 interface CropFormProps<Result> {

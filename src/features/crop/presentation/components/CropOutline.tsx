@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import type { Frame } from '@/common/geometry';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { useTheme } from '@/infrastructure/theme/ThemeProvider';
 
-import { type Corners, FULL_FRAME_CORNERS, validateCorners } from '../../domain/geometry';
-import { getOutlinePath, type PhotoFrame } from '../editorGeometry';
+import { type Corners, FULL_FRAME_CORNERS, validateCorners } from '../../domain/corners';
+import { getOutlinePath } from '../editorGeometry';
 
 export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -15,7 +16,7 @@ const STROKE_PROPS = { fill: 'none', strokeWidth: 2.5, strokeLinejoin: 'round' }
 
 interface CropOutlineProps {
   corners: DerivedValue<Corners>;
-  frame: PhotoFrame;
+  frame: Frame;
 }
 
 /** Dims the photo outside `corners`. The line turns red while the shape is invalid. */

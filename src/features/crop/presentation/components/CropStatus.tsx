@@ -8,7 +8,7 @@ import { useTranslation } from '@/infrastructure/localization/LocalizationProvid
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { SPACING } from '@/infrastructure/theme/tokens';
 
-import type { CornersError } from '../../domain/geometry';
+import type { CornersError } from '../../domain/corners';
 
 export type DetectionStatus = 'detecting' | 'detected' | 'notDetected';
 

@@ -8,17 +8,17 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import type { Frame } from '@/common/geometry';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { SHADOWS } from '@/infrastructure/theme/tokens';
 
 import { AnimatedPath } from './CropOutline';
 import { RotatedPhoto } from './RotatedPhoto';
-import type { Corners } from '../../domain/geometry';
+import type { Corners } from '../../domain/corners';
 import {
   getMagnifierCenter,
   getOutlinePath,
   MAGNIFIER_SIZE,
-  type PhotoFrame,
   toFramePoint,
 } from '../editorGeometry';
 
@@ -29,7 +29,7 @@ const CROSSHAIR_PATH = `M${MAGNIFIER_RADIUS - 11} ${MAGNIFIER_RADIUS}h22M${MAGNI
 interface MagnifierProps {
   uri: string;
   quarterTurns: number;
-  frame: PhotoFrame;
+  frame: Frame;
   editorWidth: number;
   corners: DerivedValue<Corners>;
   draggedIndex: DerivedValue<number | null>;

@@ -11,7 +11,7 @@ import { CropForm } from './CropForm';
 import { detectReceipt } from '../../data/detectReceipt';
 import { flattenImage } from '../../data/flattenImage';
 import { deleteTemporaryPhoto } from '../../data/photo';
-import { type Corners, FALLBACK_CORNERS } from '../../domain/geometry';
+import { type Corners, FALLBACK_CORNERS } from '../../domain/corners';
 import type { NewPhotoParams } from '../cropParams';
 
 /** Detects the receipt in a new photo. Use creates the draft and replaces Crop with Read. */

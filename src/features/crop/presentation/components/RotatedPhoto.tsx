@@ -2,13 +2,15 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type PhotoFrame, rotateSize } from '../editorGeometry';
+import type { Frame } from '@/common/geometry';
+
+import { rotateSize } from '../editorGeometry';
 
 interface RotatedPhotoProps {
   uri: string;
   quarterTurns: number;
   /** The bounds of the photo after its rotation. */
-  frame: PhotoFrame;
+  frame: Frame;
 }
 
 export function RotatedPhoto({ uri, quarterTurns, frame }: RotatedPhotoProps): ReactNode {

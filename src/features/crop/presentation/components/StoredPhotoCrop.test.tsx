@@ -11,7 +11,7 @@ import {
 import { renderApp } from '@/testing/renderApp';
 import { createTestAccount } from '@/testing/testAccount';
 
-import { shiftCorners } from '../../domain/geometry';
+import { shiftCorners } from '../../domain/corners';
 import { expectCornerAt, layOutEditor } from '../../testing/renderCrop';
 
 beforeAll(loadSkia);

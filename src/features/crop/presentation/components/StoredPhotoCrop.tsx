@@ -17,7 +17,7 @@ import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 import { CropForm } from './CropForm';
 import { flattenImage } from '../../data/flattenImage';
 import { openStoredPhoto, type Photo } from '../../data/photo';
-import type { Corners } from '../../domain/geometry';
+import type { Corners } from '../../domain/corners';
 import { DEFAULT_FOCAL_LENGTH_MM } from '../../domain/perspective';
 import type { StoredPhotoParams } from '../cropParams';
 

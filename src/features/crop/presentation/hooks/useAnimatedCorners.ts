@@ -8,7 +8,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import { type Corners, FALLBACK_CORNERS } from '../../domain/geometry';
+import { type Corners, FALLBACK_CORNERS } from '../../domain/corners';
 import { blendCorners } from '../editorGeometry';
 
 const SNAP_TIMING = { duration: 320, easing: Easing.out(Easing.cubic) };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type Corners, rotateCorners, shiftCorners } from '../../domain/geometry';
+import { type Corners, rotateCorners, shiftCorners } from '../../domain/corners';
 import { getQuarterTurns } from '../editorGeometry';
 
 interface CropSelection {

@@ -4,7 +4,7 @@ import { ALL_RECEIPTS } from '@/features/receipts/domain/receiptFilter';
 import { getButton } from '@/testing/buttons';
 import { getImageSize, loadSkia, PAPER_CORNERS } from '@/testing/images/testImages';
 
-import { shiftCorners } from '../../domain/geometry';
+import { shiftCorners } from '../../domain/corners';
 import {
   dragCorner,
   expectCornerAt,

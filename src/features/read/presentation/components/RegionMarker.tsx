@@ -6,8 +6,8 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 
+import type { Frame } from '@/common/geometry';
 import { AppText } from '@/components/AppText';
-import type { Frame } from '@/components/zoom/zoomGeometry';
 import type { Region } from '@/features/receipts/domain/receipt';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 

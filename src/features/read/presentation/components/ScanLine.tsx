@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { Frame } from '@/components/zoom/zoomGeometry';
+import type { Frame } from '@/common/geometry';
 import { FIXED_COLORS } from '@/infrastructure/theme/colors';
 
 const SCAN_DURATION_MS = 1200;

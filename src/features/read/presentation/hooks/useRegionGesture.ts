@@ -3,9 +3,9 @@ import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-ges
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { type Frame, getDistance, type Point } from '@/common/geometry';
 import type { ImageZoom } from '@/components/zoom/useImageZoom';
-import { type Frame, getScrollableAxes, toImagePoint } from '@/components/zoom/zoomGeometry';
-import { getDistance, type Point } from '@/features/crop/domain/geometry';
+import { getScrollableAxes, toImagePoint } from '@/components/zoom/zoomGeometry';
 import type { Region } from '@/features/receipts/domain/receipt';
 
 import { createRegion, getRegionCenter } from '../../domain/regions';

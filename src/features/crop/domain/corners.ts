@@ -1,14 +1,6 @@
 'worklet';
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from '@/common/geometry';
 
 /** Four points in 0–1 image coordinates, clockwise from the top-left corner. */
 export type Corners = [Point, Point, Point, Point];
@@ -18,7 +10,7 @@ export type Quadrilateral = [Point, Point, Point, Point];
 
 export type CornersError = 'notConvex' | 'tooSmall';
 
-export const MIN_AREA_FRACTION = 0.1;
+const MIN_AREA_FRACTION = 0.1;
 
 /** Where the handles sit when detection fails: 5% inside the image edges. */
 export const FALLBACK_CORNERS: Corners = [
@@ -34,14 +26,6 @@ export const FULL_FRAME_CORNERS: Corners = [
   { x: 1, y: 1 },
   { x: 0, y: 1 },
 ];
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
-}
 
 export function mapCorners(
   corners: Corners,

@@ -1,4 +1,4 @@
-import { FALLBACK_CORNERS, rotateCorners, shiftCorners, validateCorners } from './geometry';
+import { FALLBACK_CORNERS, rotateCorners, shiftCorners, validateCorners } from './corners';
 import { getBoxCorners } from './testing/drawImage';
 
 const [topLeft, topRight, bottomRight, bottomLeft] = FALLBACK_CORNERS;
