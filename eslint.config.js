@@ -25,6 +25,7 @@ module.exports = defineConfig([
         { allowInterfaces: 'with-single-extends' },
       ],
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-globals': ['error', { name: 'it', message: 'Use test.' }],
       'import/no-duplicates': ['error', { 'prefer-inline': true }],
       'import/order': [
         'error',

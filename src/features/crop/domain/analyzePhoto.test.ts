@@ -13,59 +13,59 @@ import { renderScene } from './testing/renderScene';
 const scene = renderScene();
 
 describe('hint', () => {
-  it('is null for a good photo', () => {
+  test('is null for a good photo', () => {
     expect(analyzePhoto(scene.image).hint).toBeNull();
   });
 
-  it('is null for a small receipt on a dark mat', () => {
+  test('is null for a small receipt on a dark mat', () => {
     expect(analyzePhoto(renderScene({ frameCoverage: 0.45 }).image).hint).toBeNull();
   });
 
-  it('is null for a shadow across the paper', () => {
+  test('is null for a shadow across the paper', () => {
     expect(analyzePhoto(renderScene({ hasShadow: true }).image).hint).toBeNull();
   });
 
-  it('is blur for a defocused photo', () => {
+  test('is blur for a defocused photo', () => {
     expect(analyzePhoto(applyDefocus(scene.image, 9)).hint).toBe('blur');
   });
 
-  it('is blur for camera shake', () => {
+  test('is blur for camera shake', () => {
     expect(analyzePhoto(applyMotionBlur(scene.image, 19, Math.PI / 4)).hint).toBe('blur');
   });
 
-  it('is glare for a reflection on the print', () => {
+  test('is glare for a reflection on the print', () => {
     expect(analyzePhoto(addGlare(scene, 0.5, 0.4, 0.06)).hint).toBe('glare');
   });
 
-  it('is dark for an underexposed photo', () => {
+  test('is dark for an underexposed photo', () => {
     expect(analyzePhoto(applyGain(scene.image, 0.25)).hint).toBe('dark');
   });
 
-  it('is dark when the photo is also blurred', () => {
+  test('is dark when the photo is also blurred', () => {
     expect(analyzePhoto(applyGain(applyDefocus(scene.image, 9), 0.25)).hint).toBe('dark');
   });
 
-  it('is edgeOutside when a side is outside the frame', () => {
+  test('is edgeOutside when a side is outside the frame', () => {
     expect(analyzePhoto(truncatePaper(scene, 'bottom', 0.2)).hint).toBe('edgeOutside');
   });
 
-  it('is edgeOutside when a corner is outside the frame', () => {
+  test('is edgeOutside when a corner is outside the frame', () => {
     const { image } = renderScene({ rotationDegrees: 35, frameCoverage: 1.12 });
     expect(analyzePhoto(image).hint).toBe('edgeOutside');
   });
 });
 
-it('accepts an image of one pixel', () => {
+test('accepts an image of one pixel', () => {
   const image = { data: new Uint8Array([200, 200, 200, 255]), width: 1, height: 1 };
   expect(analyzePhoto(image)).toEqual({ corners: null, hint: null });
 });
 
 describe('on a worklet runtime', () => {
-  it('reaches only worklets', () => {
+  test('reaches only worklets', () => {
     expect(findNonWorkletNames(analyzePhoto)).toEqual([]);
   });
 
-  it('gives the same result when rebuilt from its serialized code and closures', async () => {
+  test('gives the same result when rebuilt from its serialized code and closures', async () => {
     const { image } = renderScene({ background: 'woodGrain', curl: 0.08 });
     expect(await isolatedWorkletRunner.runWorklet(analyzePhoto, image)).toEqual(
       analyzePhoto(image),

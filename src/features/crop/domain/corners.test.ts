@@ -4,37 +4,37 @@ import { getBoxCorners } from './testing/drawImage';
 const [topLeft, topRight, bottomRight, bottomLeft] = FALLBACK_CORNERS;
 
 describe('validateCorners', () => {
-  it('accepts the fallback corners', () => {
+  test('accepts the fallback corners', () => {
     expect(validateCorners(FALLBACK_CORNERS)).toBeNull();
   });
 
-  it('accepts exactly 10% of the image', () => {
+  test('accepts exactly 10% of the image', () => {
     expect(validateCorners(getBoxCorners([0, 0, 0.1, 1]))).toBeNull();
   });
 
-  it('rejects less than 10% of the image', () => {
+  test('rejects less than 10% of the image', () => {
     expect(validateCorners(getBoxCorners([0, 0, 0.099, 1]))).toBe('tooSmall');
   });
 
-  it('rejects a concave outline', () => {
+  test('rejects a concave outline', () => {
     expect(validateCorners([topLeft, topRight, { x: 0.3, y: 0.3 }, bottomLeft])).toBe('notConvex');
   });
 
-  it('rejects crossed sides', () => {
+  test('rejects crossed sides', () => {
     expect(validateCorners([topLeft, topRight, bottomLeft, bottomRight])).toBe('notConvex');
   });
 
-  it('rejects a mirrored outline', () => {
+  test('rejects a mirrored outline', () => {
     expect(validateCorners([topRight, topLeft, bottomLeft, bottomRight])).toBe('notConvex');
   });
 });
 
 describe('shiftCorners', () => {
-  it('starts at the bottom-left corner after one clockwise turn', () => {
+  test('starts at the bottom-left corner after one clockwise turn', () => {
     expect(shiftCorners(FALLBACK_CORNERS, 1)).toEqual([bottomLeft, topLeft, topRight, bottomRight]);
   });
 
-  it('turns counter-clockwise for a negative count', () => {
+  test('turns counter-clockwise for a negative count', () => {
     expect(shiftCorners(FALLBACK_CORNERS, -1)).toEqual([
       topRight,
       bottomRight,
@@ -45,7 +45,7 @@ describe('shiftCorners', () => {
 });
 
 describe('rotateCorners', () => {
-  it('moves a box from the top left to the top right in one turn', () => {
+  test('moves a box from the top left to the top right in one turn', () => {
     expect(rotateCorners(getBoxCorners([0, 0, 0.5, 0.25]), 1)).toEqual(
       getBoxCorners([0.75, 0, 1, 0.5]),
     );

@@ -9,17 +9,17 @@ import { hashCoordinates } from './testing/noise';
 import { renderScene } from './testing/renderScene';
 import { renderCategoryScene, renderEmptyScene, SCENE_CATEGORIES } from './testing/sceneCategories';
 
-it.each(SCENE_CATEGORIES)('finds the paper in a %s scene', (category) => {
+test.each(SCENE_CATEGORIES)('finds the paper in a %s scene', (category) => {
   const { image, corners } = renderCategoryScene(category, SCENE_CATEGORIES.indexOf(category));
   expect(computeIou(detectCorners(image), corners)).toBeGreaterThan(0.95);
 });
 
-it('finds the paper in an underexposed photo', () => {
+test('finds the paper in an underexposed photo', () => {
   const { image, corners } = renderScene({ background: 'woodGrain' });
   expect(computeIou(detectCorners(applyGain(image, 0.25)), corners)).toBeGreaterThan(0.95);
 });
 
-it('keeps the part of the paper that is in a deep shadow with a straight edge', () => {
+test('keeps the part of the paper that is in a deep shadow with a straight edge', () => {
   const { image, corners } = renderScene({ background: 'woodGrain', rotationDegrees: 0 });
   const data = image.data.map((value, index) =>
     index < image.data.length / 2 ? value * 0.4 : value,
@@ -27,18 +27,18 @@ it('keeps the part of the paper that is in a deep shadow with a straight edge', 
   expect(computeIou(detectCorners({ ...image, data }), corners)).toBeGreaterThan(0.95);
 });
 
-it('finds the paper in a small image with odd dimensions', () => {
+test('finds the paper in a small image with odd dimensions', () => {
   const { image, corners } = renderScene({ size: { width: 301, height: 227 } });
   expect(computeIou(detectCorners(image), corners)).toBeGreaterThan(0.95);
 });
 
-it.each([-35, 35])('orders corners clockwise from the top left at %i°', (rotationDegrees) => {
+test.each([-35, 35])('orders corners clockwise from the top left at %i°', (rotationDegrees) => {
   const { image, corners } = renderScene({ rotationDegrees });
   const errors = detectCorners(image)!.map((corner, index) => getDistance(corner, corners[index]));
   expect(Math.max(...errors)).toBeLessThan(0.01);
 });
 
-it('keeps the full frame of an already cropped image', () => {
+test('keeps the full frame of an already cropped image', () => {
   const { image } = renderScene({
     size: { width: 384, height: 768 },
     rotationDegrees: 0,
@@ -48,15 +48,15 @@ it('keeps the full frame of an already cropped image', () => {
   expect(detectCorners(image)).toEqual(FULL_FRAME_CORNERS);
 });
 
-it.each([0, 1, 2, 3, 4])('returns null for background %i without paper', (seed) => {
+test.each([0, 1, 2, 3, 4])('returns null for background %i without paper', (seed) => {
   expect(detectCorners(renderEmptyScene(seed).image)).toBeNull();
 });
 
-it('returns null for a blank image', () => {
+test('returns null for a blank image', () => {
   expect(detectCorners(drawImage(WHITE))).toBeNull();
 });
 
-it('returns null for a speckled surface', () => {
+test('returns null for a speckled surface', () => {
   const image = drawImage(WHITE);
   const data = image.data.map((_, index) => 100 + 130 * hashCoordinates(index >> 2, 0, 0));
   expect(detectCorners({ ...image, data })).toBeNull();

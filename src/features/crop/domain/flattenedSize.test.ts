@@ -27,19 +27,25 @@ function getMaxAspectRatioError(focalLengthMm: number, assumedFocalLengthMm: num
   return Math.max(...errors);
 }
 
-it.each([26, 52])('recovers the aspect ratio within 3%% through a known %i mm lens', (lengthMm) => {
-  expect(getMaxAspectRatioError(lengthMm, lengthMm)).toBeLessThan(0.03);
-});
+test.each([26, 52])(
+  'recovers the aspect ratio within 3%% through a known %i mm lens',
+  (lengthMm) => {
+    expect(getMaxAspectRatioError(lengthMm, lengthMm)).toBeLessThan(0.03);
+  },
+);
 
-it.each([24, 28])('recovers the aspect ratio within 3%% when %i mm is taken for 26', (lengthMm) => {
-  expect(getMaxAspectRatioError(lengthMm, 26)).toBeLessThan(0.03);
-});
+test.each([24, 28])(
+  'recovers the aspect ratio within 3%% when %i mm is taken for 26',
+  (lengthMm) => {
+    expect(getMaxAspectRatioError(lengthMm, 26)).toBeLessThan(0.03);
+  },
+);
 
-it('keeps the size of the photo for the full frame', () => {
+test('keeps the size of the photo for the full frame', () => {
   expect(getFlattenedSize(FULL_FRAME_CORNERS, PHOTO_SIZE)).toEqual(PHOTO_SIZE);
 });
 
-it('limits a nearly triangular outline to the diagonal of the photo', () => {
+test('limits a nearly triangular outline to the diagonal of the photo', () => {
   const [, , bottomRight, bottomLeft] = FULL_FRAME_CORNERS;
   const size = getFlattenedSize(
     [{ x: 0.499, y: 0 }, { x: 0.501, y: 0 }, bottomRight, bottomLeft],

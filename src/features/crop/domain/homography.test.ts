@@ -2,7 +2,7 @@ import { type Corners, toPixelCoordinates } from './corners';
 import { applyHomography, getFlatteningHomography } from './homography';
 import { getBoxCorners } from './testing/drawImage';
 
-it('maps the corners in the photo to the corners of the output', () => {
+test('maps the corners in the photo to the corners of the output', () => {
   const photoSize = { width: 3000, height: 4000 };
   const corners: Corners = [
     { x: 0.3, y: 0.1 },

@@ -2,7 +2,7 @@ import { toPixelCoordinates } from './corners';
 import { recoverPaperShape } from './perspective';
 import { projectPaper } from './testing/camera';
 
-it('recovers the rectangle and the tilt that a camera projected', () => {
+test('recovers the rectangle and the tilt that a camera projected', () => {
   const size = { width: 600, height: 800 };
   const pose = {
     aspectRatio: 0.4,

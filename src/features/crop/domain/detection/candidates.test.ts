@@ -9,7 +9,7 @@ function findBoxCandidates(boxes: [Box, Color][]) {
   return findCandidates(collectEvidence(createWorkingImage(drawImage(BLACK, boxes))));
 }
 
-it('restores a torn corner as the intersection of its sides', () => {
+test('restores a torn corner as the intersection of its sides', () => {
   const [best] = findBoxCandidates([
     [[50, 20, 150, 180], WHITE],
     [[50, 20, 66, 36], BLACK],
@@ -17,12 +17,12 @@ it('restores a torn corner as the intersection of its sides', () => {
   expect(computeIou(best.corners, getBoxCorners([50, 20, 150, 180]))).toBeGreaterThan(0.95);
 });
 
-it('uses the border of the photo for a side that is outside it', () => {
+test('uses the border of the photo for a side that is outside it', () => {
   const [best] = findBoxCandidates([[[50, 20, 150, 200], WHITE]]);
   expect(best.sides.filter(({ isFrame }) => isFrame)).toHaveLength(1);
 });
 
-it('offers only the full frame when there are no edges', () => {
+test('offers only the full frame when there are no edges', () => {
   const outlines = findBoxCandidates([]).map(({ corners }) => corners);
   expect(outlines).toEqual([getBoxCorners([0, 0, 200, 200])]);
 });

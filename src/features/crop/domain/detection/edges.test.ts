@@ -11,15 +11,15 @@ function findEdgeColumns(...channels: ((x: number) => number)[]) {
   return [...new Set(findEdges(planes, 1.5).indexes.map((index) => index % SIZE))];
 }
 
-it('finds a step of three levels as an edge one pixel wide', () => {
+test('finds a step of three levels as an edge one pixel wide', () => {
   expect(findEdgeColumns((x) => (x < 10 ? 200 : 203))).toEqual([9]);
 });
 
-it('ignores a step below minContrast', () => {
+test('ignores a step below minContrast', () => {
   expect(findEdgeColumns((x) => (x < 10 ? 200 : 201))).toEqual([]);
 });
 
-it('finds a step in the second channel', () => {
+test('finds a step in the second channel', () => {
   expect(
     findEdgeColumns(
       () => 200,
@@ -28,6 +28,6 @@ it('finds a step in the second channel', () => {
   ).toEqual([9]);
 });
 
-it('ignores smooth shading', () => {
+test('ignores smooth shading', () => {
   expect(findEdgeColumns((x) => 128 + 100 * Math.sin((x - 10) / 7))).toEqual([]);
 });

@@ -21,15 +21,15 @@ function findTopRow(image: RgbaImage) {
   return (topLeft.y + topRight.y) / 2;
 }
 
-it('moves a side past the print that it cuts', () => {
+test('moves a side past the print that it cuts', () => {
   expect(findTopRow(drawImage(WHITE, createStrokes([40, 34, 160, 46])))).toBeLessThan(34);
 });
 
-it('moves a side past a row of print just outside it', () => {
+test('moves a side past a row of print just outside it', () => {
   expect(findTopRow(drawImage(WHITE, createStrokes([40, 26, 160, 34])))).toBeLessThan(26);
 });
 
-it('ignores a pattern on a background of another color', () => {
+test('ignores a pattern on a background of another color', () => {
   const image = drawImage(
     [200, 150, 90],
     [...createStrokes([0, 0, 200, 200]), [OUTLINE_BOX, WHITE]],
@@ -37,6 +37,6 @@ it('ignores a pattern on a background of another color', () => {
   expect(findTopRow(image)).toBe(40);
 });
 
-it('ignores a shadow along the side', () => {
+test('ignores a shadow along the side', () => {
   expect(findTopRow(drawImage(WHITE, [[[20, 38, 180, 40], BLACK]]))).toBe(40);
 });

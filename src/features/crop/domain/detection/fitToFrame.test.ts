@@ -12,21 +12,21 @@ function createDiamond(topY: number): Corners {
 }
 
 describe('fitToFrame', () => {
-  it('clamps a corner that is slightly outside', () => {
+  test('clamps a corner that is slightly outside', () => {
     expect(fitToFrame(createDiamond(-0.01))).toEqual(createDiamond(0));
   });
 
-  it('returns the bounding box when a corner is far outside', () => {
+  test('returns the bounding box when a corner is far outside', () => {
     expect(fitToFrame(createDiamond(-0.1))).toEqual(getBoxCorners([0.1, 0, 0.9, 0.8]));
   });
 });
 
 describe('isOutsideFrame', () => {
-  it('is false for a corner that touches the border', () => {
+  test('is false for a corner that touches the border', () => {
     expect(isOutsideFrame(createDiamond(0))).toBe(false);
   });
 
-  it('is true for a side along the border', () => {
+  test('is true for a side along the border', () => {
     expect(isOutsideFrame(getBoxCorners([0.2, 0, 0.8, 0.9]))).toBe(true);
   });
 });

@@ -15,10 +15,10 @@ const image = drawImage(WHITE, [
 ]);
 const print = locatePrint(separateInk(createWorkingImage(image).packedColors));
 
-it('finds the center of the print', () => {
+test('finds the center of the print', () => {
   expect(getDistance(print.center, { x: 60, y: 50 })).toBeLessThan(15);
 });
 
-it('takes the paper color from under the print, not from the brightest surface', () => {
+test('takes the paper color from under the print, not from the brightest surface', () => {
   expect(getColorDistance(print.paperColor, getPixelColor(image, 15, 15))).toBeLessThan(0.02);
 });

@@ -11,16 +11,16 @@ function createSegment(x: number, y: number, directionX: 0 | 1, weight = 40) {
   };
 }
 
-it('joins collinear segments across a gap', () => {
+test('joins collinear segments across a gap', () => {
   const lines = mergeSegments([createSegment(30, 50, 1), createSegment(130, 50, 1)]);
   expect(lines).toEqual([{ x: 80, y: 50, directionX: 1, directionY: 0 }]);
 });
 
-it('keeps parallel segments apart', () => {
+test('keeps parallel segments apart', () => {
   expect(mergeSegments([createSegment(30, 50, 1), createSegment(30, 60, 1)])).toHaveLength(2);
 });
 
-it('keeps a weak line that crosses many strong stripes', () => {
+test('keeps a weak line that crosses many strong stripes', () => {
   const stripes = Array.from({ length: 100 }, (_, index) => createSegment(50, index * 5, 1));
   const crossing = createSegment(50, 50, 0, 10);
   expect(mergeSegments([...stripes, crossing])).toContainEqual(crossing.line);

@@ -22,14 +22,14 @@ function scoreBox(box: Box) {
   return scoreCandidate({ corners, sides, weight: 0 }, evidence);
 }
 
-it('gives the outline of the paper positive log-odds', () => {
+test('gives the outline of the paper positive log-odds', () => {
   expect(scoreBox(PAPER_BOX)).toBeGreaterThan(0);
 });
 
-it('gives a lower score to an outline that leaves print out', () => {
+test('gives a lower score to an outline that leaves print out', () => {
   expect(scoreBox([50, 52, 150, 148])).toBeLessThan(scoreBox(PAPER_BOX));
 });
 
-it('gives a lower score to an outline that includes background', () => {
+test('gives a lower score to an outline that includes background', () => {
   expect(scoreBox([20, 20, 180, 180])).toBeLessThan(scoreBox(PAPER_BOX));
 });

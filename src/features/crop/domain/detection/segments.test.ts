@@ -9,13 +9,13 @@ function findBoxSegments(box: Box) {
   return findSegments(findEdges([blurPlane(luma)], 2), 1).segments;
 }
 
-it('splits the outline of a box at its corners', () => {
+test('splits the outline of a box at its corners', () => {
   const lengths = findBoxSegments([50, 20, 150, 180]).map(({ length }) => length);
   expect(lengths.map((length) => Math.round(length / 10) * 10).sort()).toEqual([
     100, 100, 160, 160,
   ]);
 });
 
-it('ignores a speck', () => {
+test('ignores a speck', () => {
   expect(findBoxSegments([50, 50, 54, 54])).toEqual([]);
 });

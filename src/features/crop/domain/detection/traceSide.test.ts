@@ -6,7 +6,7 @@ function traceTopRows(image: RgbaImage) {
   return traceSide(image, { x: 20, y: 55 }, { x: 180, y: 55 }, 12).map(({ y }) => y);
 }
 
-it('follows an edge that is not straight', () => {
+test('follows an edge that is not straight', () => {
   const rows = traceTopRows(
     drawImage(BLACK, [
       [[0, 58, 100, 200], WHITE],
@@ -16,7 +16,7 @@ it('follows an edge that is not straight', () => {
   expect(rows[0] - rows[rows.length - 1]).toBe(6);
 });
 
-it('prefers the faint edge of the paper to a strong printed rule', () => {
+test('prefers the faint edge of the paper to a strong printed rule', () => {
   const rows = traceTopRows(
     drawImage(
       [200, 200, 200],

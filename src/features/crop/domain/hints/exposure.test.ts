@@ -3,12 +3,12 @@ import { BLACK, createStrokes, drawImage, getBoxCorners, WHITE } from '../testin
 
 const outline = getBoxCorners([0, 0, 200, 200]);
 
-it('does not report darkness when half of the paper is well lit', () => {
+test('does not report darkness when half of the paper is well lit', () => {
   const image = drawImage(WHITE, [[[0, 0, 200, 100], BLACK]]);
   expect(isDark(samplePatches(image, outline))).toBe(false);
 });
 
-it('reports glare for a clipped area on darker paper', () => {
+test('reports glare for a clipped area on darker paper', () => {
   const image = drawImage(
     [200, 200, 200],
     [
@@ -21,7 +21,7 @@ it('reports glare for a clipped area on darker paper', () => {
   expect(hasGlare(samplePatches(image, outline))).toBe(true);
 });
 
-it('does not report glare for the pure white paper of a scan', () => {
+test('does not report glare for the pure white paper of a scan', () => {
   const image = drawImage([255, 255, 255], createStrokes([20, 20, 180, 40]));
   expect(hasGlare(samplePatches(image, outline))).toBe(false);
 });

@@ -13,14 +13,14 @@ function drawText(inkColor: Color) {
   );
 }
 
-it('reports defocused print', () => {
+test('reports defocused print', () => {
   expect(isBlurred(applyDefocus(drawText([30, 30, 30]), 7), outline)).toBe(true);
 });
 
-it('does not report faded print that is sharp', () => {
+test('does not report faded print that is sharp', () => {
   expect(isBlurred(drawText([205, 205, 205]), outline)).toBe(false);
 });
 
-it('does not report blank paper', () => {
+test('does not report blank paper', () => {
   expect(isBlurred(drawImage(WHITE), outline)).toBe(false);
 });

@@ -3,7 +3,7 @@ import { computeIou } from './iou';
 
 const box = getBoxCorners([0, 0, 2, 2]);
 
-it.each([
+test.each([
   ['the same outline', box, 1],
   ['a quarter of overlap', getBoxCorners([1, 1, 3, 3]), 1 / 7],
   ['a disjoint outline', getBoxCorners([3, 3, 4, 4]), 0],
