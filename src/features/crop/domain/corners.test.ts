@@ -46,8 +46,8 @@ describe('shiftCorners', () => {
 
 describe('rotateCorners', () => {
   test('moves a box from the top left to the top right in one turn', () => {
-    expect(rotateCorners(getBoxCorners([0, 0, 0.5, 0.25]), 1)).toEqual(
-      getBoxCorners([0.75, 0, 1, 0.5]),
-    );
+    const rotated = rotateCorners(getBoxCorners([0, 0, 0.5, 0.25]), 1);
+
+    expect(shiftCorners(rotated, 1)).toEqual(getBoxCorners([0.75, 0, 1, 0.5]));
   });
 });

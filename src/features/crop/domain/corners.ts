@@ -75,13 +75,13 @@ export function shiftCorners(corners: Corners, quarterTurns: number): Corners {
   return shifted;
 }
 
-/** Returns the same outline in a photo that was rotated clockwise by `quarterTurns`. */
+/** Maps each corner into a photo that was rotated clockwise by `quarterTurns`, in the same order. */
 export function rotateCorners(corners: Corners, quarterTurns: number): Corners {
   let rotated = corners;
   for (let turn = 0; turn < ((quarterTurns % 4) + 4) % 4; turn++) {
     rotated = mapCorners(rotated, ({ x, y }) => ({ x: 1 - y, y: x }));
   }
-  return shiftCorners(rotated, quarterTurns);
+  return rotated;
 }
 
 export function toPixelCoordinates(corners: Corners, { width, height }: Size): Quadrilateral {

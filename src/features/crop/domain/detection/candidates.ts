@@ -12,7 +12,7 @@ import type { Evidence } from './evidence';
 import { findIntersection, getOvershoot, getSupport, type Intersection } from './intersections';
 import { getCosine, getSides, type Line } from './line';
 
-export interface CandidateSide {
+interface CandidateSide {
   /** True when the side is a border of the photo and not an edge in it. */
   isFrame: boolean;
   support: number;

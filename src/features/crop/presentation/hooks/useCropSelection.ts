@@ -13,11 +13,6 @@ interface CropSelection {
   rotateClockwise: () => void;
 }
 
-/** Rotates the coordinates of each corner and keeps their order. */
-function rotateCoordinates(corners: Corners, quarterTurns: number): Corners {
-  return shiftCorners(rotateCorners(corners, quarterTurns), -quarterTurns);
-}
-
 /** Follows `initialCorners`, which are in the unrotated photo, until the user changes anything. */
 export function useCropSelection(initialCorners: Corners): CropSelection {
   const [editedCorners, setEditedCorners] = useState<Corners | null>(null);
@@ -25,9 +20,9 @@ export function useCropSelection(initialCorners: Corners): CropSelection {
   const photoCorners = editedCorners ?? initialCorners;
   return {
     quarterTurns,
-    displayedCorners: rotateCoordinates(photoCorners, quarterTurns),
+    displayedCorners: rotateCorners(photoCorners, quarterTurns),
     photoCorners,
-    setDisplayedCorners: (corners) => setEditedCorners(rotateCoordinates(corners, -quarterTurns)),
+    setDisplayedCorners: (corners) => setEditedCorners(rotateCorners(corners, -quarterTurns)),
     rotateClockwise: () => {
       setEditedCorners(shiftCorners(photoCorners, 1));
       setQuarterTurns((quarterTurns + 1) % 4);
