@@ -23,6 +23,18 @@ for (const sampleName of ['stationery', 'long', 'landscape', 'taxi'] as const) {
   });
 }
 
+test('Receipts lists two receipts that were sent one after the other', async ({ page, t }) => {
+  const { values } = await getSample(page, 'taxi');
+  await sendSample(page, t);
+  await openTab(page, t, 'capture');
+
+  await readSample(page, t, 'taxi');
+  await confirmReceipt(page, t);
+
+  await expect(getReceiptRow(page, values.payee)).toContainText('Sent');
+  await expect(getReceiptRow(page, SAMPLE_PAYEE)).toContainText('Sent');
+});
+
 test('"read from camera" imports the image and the values', async ({ page, context, t }) => {
   await sendSample(page, t);
   const servicePage = await context.newPage();

@@ -7,6 +7,7 @@ import { getReceiptRow } from './controls';
 import { devApi } from './devApi';
 import { confirmReceipt, waitForAutoRead } from './read';
 import { linkAccount } from './session';
+import type { SampleName } from '../../dev/samples/samples';
 
 export const SAMPLE_PAYEE = 'あおば文具店';
 
@@ -17,9 +18,9 @@ export async function signInOnEmptyServer(page: Page) {
   await linkAccount(page);
 }
 
-/** Goes from Capture to Read, with the rows filled from the sample receipt. */
-export async function readSample(page: Page, t: Translate) {
-  await captureSample(page, t);
+/** Goes from Capture to Read, with the rows filled from a sample receipt. */
+export async function readSample(page: Page, t: Translate, sampleName?: SampleName) {
+  await captureSample(page, t, sampleName);
   await acceptCrop(page, t);
   await waitForAutoRead(page);
 }
