@@ -21,11 +21,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const height = useTabBarHeight();
   const failedCount = useFailedCount();
   const selectedName = state.routes[state.index].name;
+  const isCaptureSelected = selectedName === 'Capture';
   // The container includes the overhang, because Android delivers no touches outside a parent.
   return (
-    <ThemeProvider scheme={selectedName === 'Capture' ? 'dark' : scheme}>
+    <ThemeProvider scheme={isCaptureSelected ? 'dark' : scheme}>
       <View style={[styles.container, { height: height + RAISED_BUTTON_OVERHANG }]}>
-        <TabBarBackground height={height} />
+        <TabBarBackground height={height} isNotchTransparent={isCaptureSelected} />
         <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.row}>
           <TabButton
             icon="receipt-long"
@@ -41,7 +42,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           />
           <CaptureTabButton
             label={t('common.tabs.capture')}
-            isSelected={selectedName === 'Capture'}
+            isSelected={isCaptureSelected}
             onPress={() => navigation.navigate('Capture')}
           />
           <TabButton

@@ -8,12 +8,20 @@ const NOTCH_WIDTH = 152;
 /** Two mirrored Bézier curves, in relative coordinates, that dip 40 pt below the top edge. */
 const NOTCH_PATH = 'c 40 0 36 40 76 40 s 36 -40 76 -40';
 
-export function TabBarBackground({ height }: { height: number }): ReactNode {
+interface TabBarBackgroundProps {
+  height: number;
+  /** The camera may show through the notch. List text there would collide with the label. */
+  isNotchTransparent: boolean;
+}
+
+export function TabBarBackground({ height, isNotchTransparent }: TabBarBackgroundProps): ReactNode {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const topEdge = `M 0 1 H ${(width - NOTCH_WIDTH) / 2} ${NOTCH_PATH} H ${width}`;
   return (
-    <View style={[styles.background, { backgroundColor: colors.background }]}>
+    <View
+      style={[styles.background, !isNotchTransparent && { backgroundColor: colors.background }]}
+    >
       <Svg width={width} height={height}>
         <Path d={`${topEdge} V ${height} H 0 Z`} fill={colors.surface} />
         <Path d={topEdge} fill="none" stroke={colors.border} />
