@@ -49,15 +49,6 @@ export async function captureSample(
   await waitForDetection(page, t);
 }
 
-/** Goes from Capture to Crop with the image at `imagePath`. */
-export async function captureImageFile(page: Page, t: Translate, imagePath: string) {
-  await setCaptureControls(page, { scene: 'file' });
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressShutter(page, t);
-  await (await fileChooser).setFiles(imagePath);
-  await waitForDetection(page, t);
-}
-
 /** Presses Use and waits until Crop has closed. */
 export async function acceptCrop(page: Page, t: Translate) {
   await getUseButton(page, t).click();
