@@ -1,5 +1,6 @@
 // Replaces the app configuration, SQLite, random bytes, the socket and HTTP for every test.
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
 import axios from 'axios';
 
 import { fakeApi } from './api/fakeApi';
@@ -22,9 +23,7 @@ jest.mock('socket.io-client', () => jest.requireActual('./socketMock'));
 axios.defaults.adapter = fakeApi.adapter;
 
 // React Query notifies components from a timer, which is outside any test's `act`.
-notifyManager.setNotifyFunction((notify) =>
-  jest.requireActual('@testing-library/react-native').act(notify),
-);
+notifyManager.setNotifyFunction(act);
 
 // The cache timer of a mutation that a test leaves pending must not keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
