@@ -48,7 +48,9 @@ _ROLE_PATTERNS = [
         # 金 directly before a figure, or 金額 with its second character misread.
         (FigureRole.CHARGE, r"(?<![一-龥])金\W*$|^金[^券]\W*$|一金"),
         (FigureRole.PAYMENT, r"支払|入金|商品券|金券|現[金計言]|決済|[掛信][計言]|交通系"),
-        (FigureRole.PAYMENT, r"[ク夕].?ジ|ジッ|カード|マネー|pay|cash|credit|visa|master|jcb"),
+        (FigureRole.PAYMENT, r"カード|マネー|pay|cash|credit|visa|master|jcb"),
+        # What is left of クレジット after OCR, but not the end of デポジット.
+        (FigureRole.PAYMENT, r"[ク夕].?ジ|(?<![ホボポ°\u309a])ジッ"),
         (FigureRole.TOTAL_FRAGMENT, r"^\W*(?:合?.?計十?|合?.?言十|[合台].?)\W*(?:\d+点)?$"),
         (FigureRole.CHARGE, r"合計|金額|料金|運賃|代金|会費|金\W*$"),
         (FigureRole.CHARGE, r"(?:利用|精算|売上)額|(?:通行|駐車|宿泊)料"),

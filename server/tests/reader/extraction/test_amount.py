@@ -1,6 +1,7 @@
 import pytest
 
 from reshipa.reader.extraction.amount import extract_amount
+from reshipa.reader.extraction.figure_roles import FigureRole, classify_label
 from tests.reader.text_lines import create_lines
 
 
@@ -92,6 +93,7 @@ def test_other_figure_is_never_a_candidate(text):
         pytest.param(["小計  ¥1,280", "お預り  ¥5,000", "お釣り  ¥3,720"], id="lost total line"),
         pytest.param(["チャージ金額  ¥1,280", "チャージ後残額  ¥4,000"], id="card top-up"),
         pytest.param(["入金額  ¥1,280", "残額  ¥4,000"], id="deposit"),
+        pytest.param(["デポジット  ¥500", "現金  ¥1,280"], id="card deposit"),
         pytest.param(
             ["¥1,280-", "税抜金額  ¥1,164", "消費税額等  ¥116", "収入印紙 200円"], id="formal"
         ),
@@ -99,6 +101,16 @@ def test_other_figure_is_never_a_candidate(text):
 )
 def test_total_is_chosen_among_other_figures(texts):
     assert extract_best_candidate(*texts).value == "1280"
+
+
+@pytest.mark.parametrize("label", ["デポジット", "うちテボジット"])
+def test_card_deposit_is_not_a_card_payment(label):
+    assert classify_label(label) is not FigureRole.PAYMENT
+
+
+@pytest.mark.parametrize("label", ["クレジット", "クジ外", "レジット"])
+def test_damaged_credit_label_is_a_card_payment(label):
+    assert classify_label(label) is FigureRole.PAYMENT
 
 
 def test_cross_checks_overrule_a_total_that_lost_a_digit():
