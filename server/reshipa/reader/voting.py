@@ -42,13 +42,16 @@ def vote_on_registration_number(readings: Iterator[Segment]) -> Segment:
 
 
 def vote_on_name(readings: Iterator[Segment]) -> Segment:
-    """Return a clear reading that recurs, or else the one that shares most with the others."""
+    """Return the clearest name once it recurs, or else the one that shares most with the rest."""
     previous_readings: list[Segment] = []
     names: list[str] = []
     for reading in readings:
         name = clean_name(reading)
-        if names.count(name) + 1 >= _get_required_count(name, get_name_score(reading)):
-            return reading
+        score = get_name_score(reading)
+        clearest = max([reading, *previous_readings], key=get_name_score)
+        is_recurring = names.count(name) + 1 >= _get_required_count(name, score)
+        if is_recurring and clean_name(clearest) == name:
+            return clearest
         previous_readings.append(reading)
         names.append(name)
     return max(

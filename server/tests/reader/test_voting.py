@@ -1,3 +1,5 @@
+from itertools import chain
+
 from reshipa.reader.voting import vote_on_amount, vote_on_name, vote_on_registration_number
 from tests.reader.text_lines import create_lines
 
@@ -32,6 +34,22 @@ def test_most_complete_reading_of_a_logo_is_kept():
     readings = create_readings("ひだりマート", "ひだまりマート", "ひだまりマト", score=0.8)
 
     assert vote_on_name(readings).text == "ひだまりマート"
+
+
+def test_recurring_name_does_not_outvote_a_clearer_one():
+    readings = chain(
+        create_readings("ひだまりマート", score=0.99),
+        create_readings("ひだりマート", "ひだりマート", score=0.97),
+        create_readings("ひだまりマート", score=0.98),
+    )
+
+    assert vote_on_name(readings).text == "ひだまりマート"
+
+
+def test_recurring_name_keeps_its_highest_scores():
+    readings = chain(create_readings("若葉堂", score=0.99), create_readings("若葉堂", score=0.95))
+
+    assert vote_on_name(readings).scores == (0.99, 0.99, 0.99)
 
 
 def test_registration_number_with_a_correct_check_digit_is_kept():

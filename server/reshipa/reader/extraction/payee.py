@@ -43,8 +43,21 @@ def _weigh_wording(name: Name, others: list[Name]) -> float:
         (similar_names, 1.3),
         # The full form of a name that the logo shortens.
         (any(other.is_logo and name.key.startswith(other.key) for other in others), 0.6),
+        (_is_line_of_full_name(name, others), -3.0),
         (patterns.SLOGAN.search(name.text), -1.5),
         (len(name.key) <= 2, -1.0),
+    )
+
+
+def _is_line_of_full_name(name: Name, others: list[Name]) -> bool:
+    """Check whether `name` and an adjacent line recur together as one name."""
+    line_pairs = [(name, other) for other in others if other.line_index == name.line_index + 1]
+    line_pairs += [(other, name) for other in others if other.line_index == name.line_index - 1]
+    return any(
+        other.key.startswith(upper.key) and other.is_similar_to(lower)
+        for upper, lower in line_pairs
+        if not upper.is_similar_to(lower) and not patterns.BRANCH.search(lower.text)
+        for other in others
     )
 
 
@@ -61,7 +74,8 @@ def _weigh_name_form(name: Name, others: list[Name], similar_names: list[Name]) 
         if repeats_logo or not names_above:
             return 0.5
         return 0.2 if patterns.KANA_WORD.search(name.text) else -2.0
-    return 0.0
+    # An address that wraps continues with its building, just below the header.
+    return -2.0 if patterns.BUILDING.search(name.text) and not name.is_in_header else 0.0
 
 
 def _weigh_position(name: Name, others: list[Name], lines: list[Line]) -> float:

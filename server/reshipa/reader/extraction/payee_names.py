@@ -92,14 +92,22 @@ def _list_name_segments(line: Line) -> list[Segment]:
 
 
 def _are_parts_of_one_name(first: Name, second: Name) -> bool:
-    """Detect a company form that stands apart, and a Latin logo that is set on two lines."""
+    """Detect a company name that a gap splits, and a Latin logo that is set on two lines."""
     if first.line_index == second.line_index:
-        return any(COMPANY_FORM.fullmatch(name.text) for name in (first, second))
+        return _is_split_company_name(first.text, second.text)
     return (
         all(name.is_logo and name.text.isascii() and len(name.key) >= 3 for name in (first, second))
         and second.line_index == first.line_index + 1
         and 0.5 < first.height_ratio / second.height_ratio < 2
     )
+
+
+def _is_split_company_name(first_text: str, second_text: str) -> bool:
+    """The gap is beside the company form, or at a small kana that the detector missed."""
+    if COMPANY_FORM.fullmatch(first_text) or COMPANY_FORM.fullmatch(second_text):
+        return True
+    is_inside_katakana = re.fullmatch("[ァ-ヶー]{2}", first_text[-1] + second_text[0])
+    return bool(is_inside_katakana and COMPANY_FORM.search(first_text + second_text))
 
 
 def _join_names(first: Name, second: Name) -> Name:

@@ -29,6 +29,9 @@ def extract_best_candidate(*texts, **options):
         (["若葉市役所売店", "TEL 099-555-0142", *ITEMS], "若葉市役所売店"),
         (["京都若葉市場", "TEL 099-555-0142", *ITEMS], "京都若葉市場"),
         (["#領収書", *ITEMS, "株式会社  あけぼの"], "株式会社 あけぼの"),
+        (["#領収書", *ITEMS, "コモレビ  フーズ株式会社"], "コモレビ フーズ株式会社"),
+        (["終日最大", "ワカバパーク本町", *ITEMS], "ワカバパーク本町"),
+        (["ひだまり", "若葉パーク店", "TEL 099-555-0142", *ITEMS], "ひだまり"),
     ],
 )
 def test_issuer_is_chosen(texts, expected):
@@ -48,6 +51,13 @@ def test_issuer_is_chosen(texts, expected):
         "若葉県若葉市本町2-4-1",
         "事業者登録番号T9234567890123",
         "ボールペン  ¥160",
+        "利用日",
+        "現計",
+        "*印は軽減税率",
+        "駐車位置",
+        "出庫時間",
+        "精算機",
+        "車室",
     ],
 )
 def test_other_text_is_never_a_candidate(text):
@@ -66,12 +76,28 @@ def test_other_text_is_never_a_candidate(text):
         ("力フェこもれび", "カフェこもれび"),
         ("ミドリハ°ン", "ミドリパン"),
         ("ワカバジャバン株式会", "ワカバジャパン株式会社"),
+        ("ワカババーク", "ワカバパーク"),
+        ("喫茶バークレー", "喫茶バークレー"),
+        ("わかちやん食堂", "わかちゃん食堂"),
+        ("若葉不勤産", "若葉不動産"),
         ("HOTEL WAKABA", "HOTEL WAKABA"),
         ("ワカバ工業", "ワカバ工業"),
     ],
 )
 def test_name_is_cleaned(text, expected):
     assert extract_best_candidate(text).value == expected
+
+
+def test_full_name_is_preferred_to_the_first_line_of_its_logo():
+    texts = ["#こもれびの森", "#クラフトマルシェ", "こもれびの森クラフトマルシェ", *ITEMS]
+
+    assert extract_best_candidate(*texts).value == "こもれびの森クラフトマルシェ"
+
+
+def test_building_below_the_address_has_lower_confidence_than_a_name():
+    texts = ["#領収書", "若葉市本町2-4-1", "本町中央ビル", "ひだまり", *ITEMS]
+
+    assert extract_best_candidate(*texts).value == "ひだまり"
 
 
 def test_uncertain_first_character_is_removed_as_an_emblem():
