@@ -34,8 +34,6 @@ class Detector:
                 "Det.box_thresh": 0.4,
                 "Det.use_dilation": False,
                 "EngineConfig.onnxruntime.intra_op_num_threads": 1,
-                # Without the arena, each run allocates and page-faults every tensor again.
-                "EngineConfig.onnxruntime.enable_cpu_mem_arena": True,
             }
         )
 
